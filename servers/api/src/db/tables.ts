@@ -1,0 +1,139 @@
+import type { Category, ItemState, Language } from '@item-sharing/shared/rules';
+import type {
+  Account,
+  Report,
+  ThemeChoice,
+} from '@item-sharing/shared/schemas';
+import type { Generated, Selectable } from 'kysely';
+
+// A `key` is internal and joins tables; an `id` is what clients see. Times are milliseconds since 1970.
+
+type Flag = 0 | 1;
+
+interface Users {
+  key: Generated<number>;
+  id: string;
+  /** Null, like both hashes, once the account is deleted. */
+  email: string | null;
+  password_hash: string | null;
+  recovery_hash: string | null;
+  display_name: Generated<string>;
+  avatar_key: string | null;
+  language: Generated<Language>;
+  theme: Generated<ThemeChoice>;
+  home_lat: number | null;
+  home_lng: number | null;
+  home_label: string | null;
+  radius_km: Generated<number>;
+  notify_messages: Generated<Flag>;
+  notify_reserved: Generated<Flag>;
+  notify_nearby: Generated<Flag>;
+  role: Generated<Account['role']>;
+  status: Generated<Account['status'] | 'deleted'>;
+  suspension_reason: Report['reason'] | null;
+  /** Raised in the transaction that gives an item, and never lowered. */
+  given_count: Generated<number>;
+  celebrated_count: Generated<number>;
+  created_at: number;
+  /** When the sweep is to erase a deleted account's texts. */
+  erase_at: number | null;
+}
+
+/** A session is the chain of tokens that one sign-in starts. */
+interface RefreshTokens {
+  hash: string;
+  session_id: string;
+  user_key: number;
+  expires_at: number;
+}
+
+export type HiddenBy = 'reports' | 'moderator' | 'suspension';
+
+interface Items {
+  key: Generated<number>;
+  id: string;
+  owner_key: number;
+  client_id: string;
+  state: Generated<ItemState>;
+  title: string;
+  category: Category;
+  first_photo_key: string | null;
+  public_lat: number;
+  public_lng: number;
+  area_label: string;
+  created_at: number;
+  x: number;
+  y: number;
+  z: number;
+  cell: number;
+  search_text: string;
+  description: Generated<string>;
+  availability: Generated<string>;
+  pickup_instructions: Generated<string>;
+  /** The exact point and its offset are null once the owner's account is deleted. */
+  exact_lat: number | null;
+  exact_lng: number | null;
+  offset_metres: number | null;
+  offset_bearing: number | null;
+  /** Whom the item is reserved for or, once it has `given_at`, was given to. */
+  recipient_key: number | null;
+  given_at: number | null;
+  /** 1 for the owner's first gift, 2 for the second: their order, whatever the clock did. */
+  gift_number: number | null;
+  withdrawn_at: number | null;
+  hidden_by: HiddenBy | null;
+  updated_at: number;
+}
+
+interface Conversations {
+  key: Generated<number>;
+  id: string;
+  item_key: number;
+  giver_key: number;
+  seeker_key: number;
+  last_message_key: number | null;
+  active_at: number;
+  unread_giver: Generated<number>;
+  unread_seeker: Generated<number>;
+}
+
+interface Messages {
+  key: Generated<number>;
+  id: string;
+  conversation_key: number;
+  sender_key: number;
+  client_id: string;
+  text: string;
+  sent_at: number;
+}
+
+interface Reports {
+  key: Generated<number>;
+  id: string;
+  reporter_key: number;
+  target_type: Report['targetType'];
+  target_id: string;
+  /** The reported user, or the one who wrote the reported item or message. */
+  author_key: number;
+  copied_text: string;
+  reason: Report['reason'];
+  note: string;
+  status: Generated<Report['status']>;
+  created_at: number;
+}
+
+export interface Tables {
+  users: Users;
+  refresh_tokens: RefreshTokens;
+  photos: { key: string; uploader_key: number; created_at: number };
+  items: Items;
+  item_photos: { item_key: number; position: number; photo_key: string };
+  favourites: { user_key: number; item_key: number; created_at: number };
+  conversations: Conversations;
+  messages: Messages;
+  blocks: { blocker_key: number; blocked_key: number; created_at: number };
+  reports: Reports;
+  report_photos: { report_key: number; photo_key: string };
+}
+
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

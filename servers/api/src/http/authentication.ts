@@ -1,0 +1,24 @@
+import type { FastifyInstance } from 'fastify';
+import type { Viewer } from '../db/repositories/viewer.repository';
+import { bearerTokenOf, type AccessTokens } from '../services/access-tokens';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    viewer: Viewer;
+  }
+}
+
+/** Guards every route of this scope, before its body is read. */
+export function requireBearerToken(
+  scope: FastifyInstance,
+  tokens: AccessTokens,
+): void {
+  scope.decorateRequest('viewer');
+  scope.addHook('onRequest', (request, _reply, done) => {
+    const sessionId = tokens.sessionOf(
+      bearerTokenOf(request.headers.authorization),
+    );
+    request.viewer = tokens.viewerOf(sessionId);
+    done();
+  });
+}

@@ -1,0 +1,11 @@
+import { Ajv } from 'ajv';
+import type { FastifyInstance } from 'fastify';
+
+/** A query string is all text, so its numbers are converted. A body must have the right types. */
+export function validateRequests(app: FastifyInstance): void {
+  const exact = new Ajv();
+  const converting = new Ajv({ coerceTypes: true });
+  app.setValidatorCompiler(({ schema, httpPart }) =>
+    (httpPart === 'querystring' ? converting : exact).compile(schema),
+  );
+}

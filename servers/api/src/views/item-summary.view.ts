@@ -1,0 +1,43 @@
+import type { ItemSummary } from '@item-sharing/shared/schemas';
+import type { Row } from '../db/tables';
+import { isoTime } from '../time';
+import { thumbnailUrlOf } from './photo.view';
+
+/** An item joined with its owner. */
+export interface ItemSummaryRow extends Pick<
+  Row<'items'>,
+  | 'id'
+  | 'title'
+  | 'category'
+  | 'state'
+  | 'first_photo_key'
+  | 'public_lat'
+  | 'public_lng'
+  | 'area_label'
+  | 'created_at'
+> {
+  owner_id: string;
+  owner_name: string;
+  owner_avatar_key: string | null;
+  owner_given_count: number;
+}
+
+export function toItemSummary(row: ItemSummaryRow): ItemSummary {
+  return {
+    id: row.id,
+    title: row.title,
+    category: row.category,
+    state: row.state,
+    thumbnailUrl: thumbnailUrlOf(row.first_photo_key),
+    publicLat: row.public_lat,
+    publicLng: row.public_lng,
+    areaLabel: row.area_label,
+    createdAt: isoTime(row.created_at),
+    owner: {
+      id: row.owner_id,
+      displayName: row.owner_name,
+      avatarUrl: thumbnailUrlOf(row.owner_avatar_key),
+      givenCount: row.owner_given_count,
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, beforeAll } from 'vitest';
+import { buildServer } from '../../src/app';
+import { loadSettings } from '../../src/settings';
+import { Client } from './client';
+import { signUp } from './user';
+
+export const temporaryFolder = () =>
+  mkdtempSync(join(tmpdir(), 'item-sharing-'));
+
+/** The real server, listening on a free port over a temporary data folder. */
+export class TestServer {
+  readonly dataDir = temporaryFolder();
+  url = '';
+  private app?: Awaited<ReturnType<typeof buildServer>>;
+
+  constructor(private readonly env: NodeJS.ProcessEnv = {}) {}
+
+  get settings() {
+    return loadSettings({
+      NODE_ENV: 'test',
+      DATA_DIR: this.dataDir,
+      ...this.env,
+    });
+  }
+
+  /** A caller with no token. */
+  get guest() {
+    return new Client(this);
+  }
+
+  signUp(displayName?: string) {
+    return signUp(this, displayName);
+  }
+
+  async start() {
+    this.app = await buildServer(this.settings);
+    this.url = await this.app.listen({ host: '127.0.0.1', port: 0 });
+  }
+
+  async stop() {
+    await this.app?.close();
+  }
+
+  async restart() {
+    await this.stop();
+    await this.start();
+  }
+
+  async discard() {
+    await this.stop();
+    rmSync(this.dataDir, { recursive: true, force: true });
+  }
+}
+
+/** One server for all tests of the file or suite that calls this. */
+export function serverForSuite(env?: NodeJS.ProcessEnv) {
+  const server = new TestServer(env);
+  beforeAll(() => server.start());
+  afterAll(() => server.discard());
+  return server;
+}
