@@ -1,0 +1,11 @@
+export const CATEGORIES = [
+  'food',
+  'furniture',
+  'electronics',
+  'clothing',
+  'books',
+  'toys',
+  'other',
+] as const;
+
+export type Category = (typeof CATEGORIES)[number];

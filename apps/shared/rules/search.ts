@@ -1,0 +1,39 @@
+// Letters that Unicode decomposition leaves whole, and the quotes that phone keyboards curl.
+const SPELLED_OUT: Record<string, string> = {
+  œ: 'oe',
+  æ: 'ae',
+  ß: 'ss',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+  '’': "'",
+  '‘': "'",
+  '“': '"',
+  '”': '"',
+};
+const SPELLED_OUT_PATTERN = new RegExp(
+  `[${Object.keys(SPELLED_OUT).join('')}]`,
+  'g',
+);
+
+/** Drops case, accents and ligatures: "Œuf Brûlé" becomes "oeuf brule". */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/\p{M}/gu, '')
+    .replace(SPELLED_OUT_PATTERN, letter => SPELLED_OUT[letter] ?? letter);
+}
+
+/** The distinct folded words of a query. A text matches when it contains every one. */
+export function searchWords(query: string): string[] {
+  return [
+    ...new Set(
+      foldText(query)
+        .split(/[\s\p{Cc}]+/u)
+        .filter(Boolean),
+    ),
+  ];
+}

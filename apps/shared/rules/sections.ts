@@ -1,0 +1,36 @@
+export const SECTIONS = ['nearby', 'recent', 'area', 'all'] as const;
+export type Section = (typeof SECTIONS)[number];
+
+export const POSTED_WITHIN = ['any', '24h', '7d'] as const;
+export type PostedWithin = (typeof POSTED_WITHIN)[number];
+
+export const FEED_SORTS = ['distance', 'newest'] as const;
+export type FeedSort = (typeof FEED_SORTS)[number];
+
+export const NEARBY_METRES = 2_000;
+export const AREA_METRES = 10_000;
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const POSTED_WITHIN_MS: Record<PostedWithin, number> = {
+  any: Infinity,
+  '24h': DAY_MS,
+  '7d': 7 * DAY_MS,
+};
+
+/** The greatest unrounded distance that a section holds, limit included. */
+export function sectionReachMetres(section: Section, radiusKm: number): number {
+  return {
+    nearby: NEARBY_METRES,
+    recent: radiusKm * 1000,
+    area: AREA_METRES,
+    all: Infinity,
+  }[section];
+}
+
+/** The greatest age that a section holds under the "posted within" filter. */
+export function sectionMaxAgeMs(
+  section: Section,
+  postedWithin: PostedWithin,
+): number {
+  return POSTED_WITHIN_MS[section === 'recent' ? '24h' : postedWithin];
+}

@@ -1,0 +1,74 @@
+import { Type, type Static } from '@sinclair/typebox';
+import type { ItemState } from '../rules';
+import { Id, orNull, PageQuery, Timestamp } from './common.schema';
+import type { Failure } from './error.schema';
+import { ItemSummary } from './item.schema';
+import { Person } from './user.schema';
+
+export const Message = Type.Object({
+  id: Id,
+  conversationId: Id,
+  senderId: Id,
+  text: Type.String(),
+  clientId: Id,
+  sentAt: Timestamp,
+});
+export type Message = Static<typeof Message>;
+
+export const Conversation = Type.Object({
+  id: Id,
+  item: ItemSummary,
+  otherUser: Person,
+  seekerIsRecipient: Type.Boolean({
+    description:
+      "The item is reserved for, or was given to, this conversation's seeker",
+  }),
+  lastMessage: orNull(Message),
+  unread: Type.Integer(),
+  readOnly: Type.Boolean(),
+});
+export type Conversation = Static<typeof Conversation>;
+
+export const ByItem = Type.Object({ itemId: Id });
+
+export const ConversationsQuery = Type.Object({
+  ...PageQuery.properties,
+  itemId: Type.Optional(Id),
+});
+export type ConversationsQuery = Static<typeof ConversationsQuery>;
+
+export const ByConversation = Type.Object({ conversationId: Id });
+export type ByConversation = Static<typeof ByConversation>;
+
+export const OutgoingMessage = Type.Object({
+  clientId: Id,
+  conversationId: Id,
+  text: Type.String(),
+});
+export type OutgoingMessage = Static<typeof OutgoingMessage>;
+
+export type Acknowledgement<Data> = { data: Data } | Failure;
+
+export interface EventsFromApp {
+  send: (
+    message: OutgoingMessage,
+    acknowledge: (answer: Acknowledgement<Message>) => void,
+  ) => void;
+  read: (
+    target: ByConversation,
+    acknowledge: (answer: Acknowledgement<null>) => void,
+  ) => void;
+}
+
+export interface EventsFromServer {
+  /** To both sides of the conversation, on every device. */
+  message: (message: Message) => void;
+  /** To the owner and everyone who has a conversation about the item. */
+  itemState: (change: { itemId: string; state: ItemState }) => void;
+  /** On connecting, with no conversation, and whenever one conversation's count changes. */
+  unread: (counts: {
+    total: number;
+    conversationId?: string;
+    unread?: number;
+  }) => void;
+}

@@ -1,0 +1,53 @@
+import { Type, type Static } from '@sinclair/typebox';
+import {
+  CATEGORIES,
+  FEED_SORTS,
+  LANGUAGES,
+  POSTED_WITHIN,
+  SECTIONS,
+} from '../rules';
+import {
+  Latitude,
+  Longitude,
+  oneOf,
+  PageQuery,
+  RadiusKm,
+} from './common.schema';
+
+const ANY_CATEGORY = `(${CATEGORIES.join('|')})`;
+
+export const FeedQuery = Type.Partial(
+  Type.Object({
+    ...PageQuery.properties,
+    lat: Latitude,
+    lng: Longitude,
+    radiusKm: RadiusKm,
+    section: oneOf(SECTIONS),
+    categories: Type.String({
+      maxLength: 100,
+      pattern: `^(${ANY_CATEGORY}(,${ANY_CATEGORY})*)?$`,
+      description: 'Comma-separated',
+    }),
+    q: Type.String(),
+    postedWithin: oneOf(POSTED_WITHIN),
+    sort: oneOf(FEED_SORTS),
+  }),
+);
+export type FeedQuery = Static<typeof FeedQuery>;
+
+export const PlaceQuery = Type.Object({
+  q: Type.String(),
+  lat: Type.Optional(Latitude),
+  lng: Type.Optional(Longitude),
+  language: Type.Optional(oneOf(LANGUAGES)),
+});
+export type PlaceQuery = Static<typeof PlaceQuery>;
+
+export const Place = Type.Object({
+  name: Type.String(),
+  region: Type.String(),
+  country: Type.String(),
+  lat: Type.Number(),
+  lng: Type.Number(),
+});
+export type Place = Static<typeof Place>;

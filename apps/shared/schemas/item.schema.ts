@@ -1,0 +1,78 @@
+import { Type, type Static } from '@sinclair/typebox';
+import { CATEGORIES, ITEM_STATES } from '../rules';
+import {
+  Id,
+  Latitude,
+  Longitude,
+  oneOf,
+  orNull,
+  PageQuery,
+  Timestamp,
+} from './common.schema';
+import { Person } from './user.schema';
+
+/** An item in a list. For others, a withdrawn or hidden one has no title and no thumbnail. */
+export const ItemSummary = Type.Object({
+  id: Id,
+  title: Type.String(),
+  category: oneOf(CATEGORIES),
+  state: oneOf(ITEM_STATES),
+  thumbnailUrl: orNull(Type.String()),
+  publicLat: Type.Number(),
+  publicLng: Type.Number(),
+  areaLabel: Type.String({
+    description: 'The nearest place, which the app words as "Near Montreuil"',
+  }),
+  createdAt: Timestamp,
+  owner: Person,
+});
+export type ItemSummary = Static<typeof ItemSummary>;
+
+const PRIVATE = { description: 'For the owner and the recipient only' };
+
+export const Item = Type.Object({
+  ...ItemSummary.properties,
+  description: Type.String(),
+  availability: Type.String(),
+  photoUrls: Type.Array(Type.String()),
+  givenAt: orNull(Timestamp),
+  isFavourite: Type.Boolean(),
+  photoKeys: Type.Optional(
+    Type.Array(Id, { description: 'For the owner only' }),
+  ),
+  pickupInstructions: Type.Optional(Type.String(PRIVATE)),
+  reservedForId: Type.Optional(orNull(Type.String(PRIVATE))),
+  recipient: Type.Optional(orNull(Type.Object(Person.properties, PRIVATE))),
+});
+export type Item = Static<typeof Item>;
+
+const ItemContent = Type.Object({
+  title: Type.String(),
+  description: Type.Optional(Type.String()),
+  category: oneOf(CATEGORIES),
+  photoKeys: Type.Array(Id),
+  availability: Type.Optional(Type.String()),
+  pickupInstructions: Type.Optional(Type.String()),
+});
+
+export const NewItem = Type.Object({
+  clientId: Id,
+  ...ItemContent.properties,
+  lat: Latitude,
+  lng: Longitude,
+});
+export type NewItem = Static<typeof NewItem>;
+
+export const ItemChanges = Type.Partial(ItemContent);
+export type ItemChanges = Static<typeof ItemChanges>;
+
+export const ByUser = Type.Object({ userId: Id });
+
+export const OwnItemsQuery = Type.Object({
+  ...PageQuery.properties,
+  state: Type.Optional(oneOf(ITEM_STATES)),
+});
+export type OwnItemsQuery = Static<typeof OwnItemsQuery>;
+
+export const StoredPhoto = Type.Object({ key: Id, url: Type.String() });
+export type StoredPhoto = Static<typeof StoredPhoto>;
