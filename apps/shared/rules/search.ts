@@ -18,12 +18,12 @@ const SPELLED_OUT_PATTERN = new RegExp(
   'g',
 );
 
-/** Drops case, accents and ligatures: "Œuf Brûlé" becomes "oeuf brule". */
+/** Drops case, accents, ligatures and invisible marks: "Œuf Brûlé" becomes "oeuf brule". */
 export function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/\p{M}/gu, '')
+    .replace(/[\p{M}\p{Cf}]/gu, '')
     .replace(SPELLED_OUT_PATTERN, letter => SPELLED_OUT[letter] ?? letter);
 }
 

@@ -1,0 +1,32 @@
+/** All that the feed filters and ranks by, so that it reads an item's row only to show it. */
+const FEED_COLUMNS = 'x, y, z, public_lat, public_lng, owner_key';
+
+/** Two spaces make every character the start of a trigram, so short words are indexed too. */
+const padded = (text: string): string => `${text} || '  '`;
+
+const INDEX_NEW_TEXT = /* sql */ `
+  INSERT INTO item_trigrams (rowid, text)
+    SELECT new.key, ${padded('new.search_text')} WHERE new.state = 'available';`;
+
+export const indexFeed = /* sql */ `
+CREATE INDEX feed_by_cell ON items (cell, created_at, category, ${FEED_COLUMNS})
+  WHERE state = 'available';
+CREATE INDEX feed_by_category ON items (category, cell, created_at, ${FEED_COLUMNS})
+  WHERE state = 'available';
+CREATE INDEX feed_by_time ON items (created_at, key, category, ${FEED_COLUMNS})
+  WHERE state = 'available';
+
+CREATE VIRTUAL TABLE item_trigrams USING fts5(
+  text, content='', columnsize=0, detail=none, tokenize='trigram case_sensitive 1'
+);
+CREATE VIRTUAL TABLE item_trigram_entries USING fts5vocab(item_trigrams, instance);
+INSERT INTO item_trigrams (rowid, text)
+  SELECT key, ${padded('search_text')} FROM items NOT INDEXED WHERE state = 'available';
+
+CREATE TRIGGER items_inserted AFTER INSERT ON items BEGIN ${INDEX_NEW_TEXT} END;
+CREATE TRIGGER items_updated AFTER UPDATE OF state, search_text ON items BEGIN
+  INSERT INTO item_trigrams (item_trigrams, rowid, text)
+    SELECT 'delete', old.key, ${padded('old.search_text')} WHERE old.state = 'available';
+  ${INDEX_NEW_TEXT}
+END;
+`;

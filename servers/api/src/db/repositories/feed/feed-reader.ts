@@ -1,0 +1,21 @@
+import Sqlite from 'better-sqlite3';
+import { FeedIndex } from './feed-index';
+import type { FeedPage, FeedSearch } from './feed-search';
+import { findPage } from './find-page';
+
+export interface FeedReader {
+  find(search: FeedSearch): FeedPage;
+  close(): void;
+}
+
+/** Searches on the calling thread, over a read-only connection of its own. */
+export function openFeedReader(databaseFile: string): FeedReader {
+  const sqlite = new Sqlite(databaseFile, { readonly: true });
+  sqlite.pragma('automatic_index = OFF');
+  sqlite.pragma('temp_store = MEMORY');
+  const index = new FeedIndex(sqlite);
+  return {
+    find: sqlite.transaction((search: FeedSearch) => findPage(index, search)),
+    close: () => void sqlite.close(),
+  };
+}

@@ -1,0 +1,30 @@
+import type { Category, FeedSort, GeoPoint } from '@item-sharing/shared/rules';
+import type { ItemSummary } from '@item-sharing/shared/schemas';
+
+/** An item's place in a feed. The lower rank comes first, and on a tie the higher key. */
+export interface Position {
+  /** Metres from the origin, or the time of posting negated. */
+  rank: number;
+  key: number;
+}
+
+export interface FeedSearch {
+  viewerKey: number;
+  origin: GeoPoint;
+  /** Limit included. Infinity for no limit. */
+  reachMetres: number;
+  postedSince: number;
+  /** Distinct, and empty for any. */
+  categories: Category[];
+  /** Folded. An item's text must contain every one. */
+  words: string[];
+  sort: FeedSort;
+  after: Position | null;
+  limit: number;
+}
+
+export interface FeedPage {
+  items: ItemSummary[];
+  /** Where the next page starts, if there is one. */
+  next: Position | null;
+}

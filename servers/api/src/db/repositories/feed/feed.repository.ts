@@ -1,0 +1,37 @@
+import { join } from 'node:path';
+import { Piscina } from 'piscina';
+import type { FeedPage, FeedSearch } from './feed-search';
+
+export interface FeedRepository {
+  find(search: FeedSearch): Promise<FeedPage>;
+  close(): Promise<void>;
+}
+
+const THREADS_PER_POOL = 2;
+
+function openPool(databaseFile: string): Piscina<FeedSearch, FeedPage> {
+  return new Piscina({
+    filename: join(import.meta.dirname, 'reader-thread.cjs'),
+    workerData: { databaseFile },
+    execArgv: [],
+    minThreads: 0,
+    maxThreads: THREADS_PER_POOL,
+    idleTimeout: Infinity,
+    recordTiming: false,
+  });
+}
+
+/**
+ * Searches on reader threads, which start when first needed. Only a search for words can be slow,
+ * so those have threads of their own and hold up neither chat nor browsing.
+ */
+export function openFeedReaders(databaseFile: string): FeedRepository {
+  const browsing = openPool(databaseFile);
+  const searching = openPool(databaseFile);
+  return {
+    find: search =>
+      (search.words.length > 0 ? searching : browsing).run(search),
+    close: async () =>
+      void (await Promise.all([browsing.close(), searching.close()])),
+  };
+}

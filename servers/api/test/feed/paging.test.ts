@@ -1,0 +1,156 @@
+import {
+  CATEGORIES,
+  distanceMetres,
+  FEED_SORTS,
+  pointAt,
+} from '@item-sharing/shared/rules';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { Random } from '../../bench/support/random';
+import { Shelf, USERS } from './shelf';
+
+const PLACES = {
+  Paris: { lat: 48.8566, lng: 2.3522 },
+  'the North Pole': { lat: 90, lng: 0 },
+  'the South Pole': { lat: -89.999, lng: 140 },
+  'the 180th meridian': { lat: -16.8, lng: 180 },
+  'latitude and longitude 0': { lat: 0, lng: 0 },
+};
+const TITLES = [
+  'Table',
+  'Table basse',
+  'TV',
+  'Tv table',
+  'Lampe',
+  'Lampe',
+  'Lampe',
+  'Lampe',
+];
+
+type Point = { lat: number; lng: number };
+const antipodeOf = ({ lat, lng }: Point) => ({
+  lat: -lat,
+  lng: lng > 0 ? lng - 180 : lng + 180,
+});
+
+/** Items from centimetres to thousands of kilometres away, several to a point and to an instant. */
+function itemsAround(centre: Point, points: number, random: Random) {
+  return Array.from({ length: points }, (_, index) => {
+    const point =
+      index === 0
+        ? centre
+        : pointAt(centre, 10 ** random.between(-2, 7), random.between(0, 360));
+    return Array.from({ length: 1 + random.below(4) }, () => ({
+      ...point,
+      ownerKey: 1 + random.below(USERS),
+      category: random.pick(CATEGORIES),
+      title: random.below(100) === 0 ? 'Accordéon' : random.pick(TITLES),
+      createdAt: 1 + random.below(200),
+    }));
+  }).flat();
+}
+
+const searchesAround = (centre: Point) =>
+  fc.record({
+    viewerKey: fc.integer({ min: 1, max: 4 }),
+    origin: fc
+      .tuple(
+        fc.constantFrom(centre, centre, antipodeOf(centre)),
+        fc.constantFrom(0, 0.05, 700, 30_000, 3_000_000),
+        fc.integer({ min: 0, max: 359 }),
+      )
+      .map(([from, metres, bearing]) =>
+        metres ? pointAt(from, metres, bearing) : from,
+      ),
+    reachMetres: fc.constantFrom(1_000, 2_000, 50_000, Infinity, Infinity),
+    postedSince: fc.constantFrom(0, 0, 150),
+    categories: fc.oneof(fc.constant([]), fc.subarray([...CATEGORIES])),
+    words: fc.constantFrom(
+      [],
+      [],
+      [],
+      ['table'],
+      ['tv'],
+      ['tv', 'able'],
+      ['accordeon'],
+      ['cc'],
+    ),
+    sort: fc.constantFrom(...FEED_SORTS),
+    limit: fc.constantFrom(7, 30, 100),
+  });
+
+describe('every page equals brute force', () => {
+  it.each(Object.entries(PLACES))(
+    'around %s and from its antipode',
+    (_name, centre) => {
+      const shelf = new Shelf().add(...itemsAround(centre, 400, new Random(1)));
+      shelf.stock.addBlock(1, 5);
+      shelf.stock.addBlock(6, 1);
+      shelf.stock.addBlock(2, 3);
+      shelf.sqlite.exec(
+        `UPDATE items SET state = 'reserved' WHERE key % 11 = 0`,
+      );
+
+      fc.assert(
+        fc.property(searchesAround(centre), search => {
+          expect(shelf.pageThrough(search)).toEqual(shelf.expected(search));
+        }),
+        { seed: 1, numRuns: 60 },
+      );
+    },
+  );
+
+  it('when the sample of items is out of date', () => {
+    const shelf = new Shelf().add(
+      ...itemsAround(PLACES.Paris, 200, new Random(2)),
+    );
+    const stale = shelf.index.density();
+    shelf.sqlite.exec(
+      `UPDATE items SET state = 'withdrawn' WHERE key % 16 = 0`,
+    );
+    shelf.add(...itemsAround(PLACES['the 180th meridian'], 30, new Random(3)));
+
+    expect(shelf.pageThrough({})).toEqual(shelf.expected({}));
+    expect(shelf.index.density()).toBe(stale);
+  });
+});
+
+describe.each(FEED_SORTS)('paging by %s', sort => {
+  it('passes once through hundreds of items at one point and instant', () => {
+    const shelf = new Shelf().add(...Array(300).fill(PLACES.Paris));
+    const ids = shelf.pageThrough({ sort, limit: 7 });
+    expect(new Set(ids).size).toBe(300);
+    expect(ids).toEqual(shelf.expected({ sort }));
+  });
+
+  it('neither repeats nor skips an item while others are posted', () => {
+    const random = new Random(4);
+    const search = { origin: PLACES.Paris, sort, limit: 20 };
+    const shelf = new Shelf().add(...itemsAround(PLACES.Paris, 150, random));
+    const before = shelf.expected(search);
+
+    const seen = shelf.pageThrough(search, () =>
+      shelf.add(...itemsAround(PLACES.Paris, 4, random)),
+    );
+
+    expect(new Set(seen).size).toBe(seen.length);
+    expect(seen.filter(id => before.includes(id))).toEqual(before);
+  });
+
+  it('includes an item exactly at the limit, and none a hair beyond it', () => {
+    const origin = PLACES.Paris;
+    const ring = Array.from({ length: 200 }, (_, index) =>
+      pointAt(origin, 2_000, index * 1.8),
+    );
+    const shelf = new Shelf().add(...ring);
+    const distances = ring
+      .map(point => distanceMetres(origin, point))
+      .sort((a, b) => a - b);
+    const reachMetres = distances[100]!;
+
+    const found = shelf.pageThrough({ origin, reachMetres, sort });
+
+    expect(found).toHaveLength(distances.lastIndexOf(reachMetres) + 1);
+    expect(found.length).toBeLessThan(ring.length);
+  });
+});

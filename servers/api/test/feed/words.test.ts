@@ -1,0 +1,80 @@
+import { searchWords } from '@item-sharing/shared/rules';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { Shelf } from './shelf';
+
+const found = (shelf: Shelf, typed: string) =>
+  shelf.pageThrough({ words: searchWords(typed) }).sort();
+
+describe('searching for words', () => {
+  const shelf = new Shelf().add(
+    {
+      id: 'eggs',
+      title: 'Œufs FRAIS',
+      description: 'À prendre près de l’école',
+    },
+    { id: 'tv', title: 'Meuble TV', description: 'Écran 32"' },
+    { id: 'wool', title: 'Pull 100% laine', description: 'taille_M' },
+    { id: 'guitar', title: 'Guitare 🎸' },
+  );
+
+  it.each([
+    ['oeufs', ['eggs']],
+    ['ECOLE  œuf', ['eggs']],
+    ["l'ecole", ['eggs']],
+    ['tv', ['tv']],
+    ['cran meub', ['tv']],
+    ['32"', ['tv']],
+    ['"', ['tv']],
+    ['%', ['wool']],
+    ['_', ['wool']],
+    ['🎸', ['guitar']],
+    ['m', ['tv', 'wool']],
+    ['meuble laine', []],
+    ['p_ll', []],
+    ['fraisa', []],
+    ['tv OR pull', []],
+    ['gui*', []],
+  ])('%s finds %j', (typed, ids) => {
+    expect(found(shelf, typed)).toEqual(ids);
+  });
+
+  it('follows an edit, a reservation and its end', () => {
+    const edited = new Shelf().add({ id: 'item', title: 'Vélo' });
+    edited.sqlite.exec(`UPDATE items SET search_text = 'trottinette'`);
+    expect([found(edited, 'velo'), found(edited, 'trott')]).toEqual([
+      [],
+      ['item'],
+    ]);
+    edited.sqlite.exec(`UPDATE items SET state = 'reserved'`);
+    expect(edited.index.keysThatMayMatch(['trott'], 10)).toEqual([]);
+    edited.sqlite.exec(`UPDATE items SET state = 'available'`);
+    expect([found(edited, 'trott'), found(edited, 'te')]).toEqual([
+      ['item'],
+      ['item'],
+    ]);
+  });
+
+  it('agrees with brute force on any text', () => {
+    const unit = fc.constantFrom(...'aAéeœß中🎸"\'%_*-:^( \n\u200b');
+    const titles = fc.array(fc.string({ unit, maxLength: 30 }), {
+      minLength: 20,
+      maxLength: 40,
+    });
+    const queries = fc.array(fc.string({ unit, maxLength: 4 }), {
+      minLength: 20,
+      maxLength: 20,
+    });
+    fc.assert(
+      fc.property(titles, queries, (texts, typed) => {
+        const stocked = new Shelf().add(...texts.map(title => ({ title })));
+        for (const words of typed.map(searchWords)) {
+          expect(stocked.pageThrough({ words })).toEqual(
+            stocked.expected({ words }),
+          );
+        }
+      }),
+      { seed: 1, numRuns: 25 },
+    );
+  });
+});
