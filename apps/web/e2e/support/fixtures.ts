@@ -1,0 +1,106 @@
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { Api, type Neighbour } from './api';
+import { asGeolocation, type Position } from './positions';
+import { startServer, type Server } from './server';
+
+interface WindowOptions extends BrowserContextOptions {
+  /** Grants the location permission. Without it, location is denied. */
+  position?: Position;
+  /** Under /app/. */
+  path?: string;
+  /** Runs before the first load, to add routes or scripts. */
+  prepare?: (page: Page) => Promise<unknown>;
+}
+
+interface Fixtures {
+  server: Server;
+  api: Api;
+  /** A separate browser profile, signed in as the account if there is one. */
+  openWindow: (
+    account?: Neighbour | null,
+    options?: WindowOptions,
+  ) => Promise<Page>;
+}
+
+/** Notes uncaught errors, and stops any request to another origin. */
+async function watchForFaults(
+  context: BrowserContext,
+  origin: string,
+  faults: string[],
+) {
+  context.on('weberror', fault =>
+    faults.push(`Uncaught: ${fault.error().stack ?? fault.error()}`),
+  );
+  await context.route(
+    url => url.protocol.startsWith('http') && url.origin !== origin,
+    route => {
+      faults.push(`Request to another origin: ${route.request().url()}`);
+      return route.abort();
+    },
+  );
+}
+
+async function signedInStorage(api: Api, account: Neighbour, origin: string) {
+  const { accessToken, refreshToken, user } = await api.signIn(account);
+  const value = JSON.stringify({
+    accessToken,
+    refreshToken,
+    accountId: user.id,
+  });
+  return {
+    cookies: [],
+    origins: [{ origin, localStorage: [{ name: 'session', value }] }],
+  };
+}
+
+export const test = base.extend<Fixtures>({
+  server: async ({}, provide, testInfo) => {
+    const server = await startServer();
+    await provide(server);
+    await server.stop();
+    if (testInfo.status !== testInfo.expectedStatus) {
+      await testInfo.attach('server log', { body: server.log() });
+    }
+  },
+
+  baseURL: ({ server }, provide) => provide(server.url),
+
+  api: ({ request }, provide) => provide(new Api(request)),
+
+  openWindow: async ({ browser, server, api }, provide) => {
+    const contexts: BrowserContext[] = [];
+    const faults: string[] = [];
+
+    await provide(
+      async (account, { position, path = '', prepare, ...options } = {}) => {
+        const context = await browser.newContext({
+          permissions: position ? ['geolocation'] : [],
+          geolocation: position && asGeolocation(position),
+          storageState: account
+            ? await signedInStorage(api, account, server.url)
+            : undefined,
+          ...options,
+        });
+        contexts.push(context);
+        await watchForFaults(context, server.url, faults);
+        const page = await context.newPage();
+        await prepare?.(page);
+        await page.goto(`/app/${path}`);
+        return page;
+      },
+    );
+
+    await Promise.all(contexts.map(context => context.close()));
+    expect(faults).toEqual([]);
+  },
+});
+
+export function moveTo(page: Page, position: Position) {
+  return page.context().setGeolocation(asGeolocation(position));
+}

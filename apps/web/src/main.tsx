@@ -1,0 +1,5 @@
+import { App } from '@item-sharing/mobile/App';
+import { createRoot } from 'react-dom/client';
+import './page.css';
+
+createRoot(document.getElementById('root') as HTMLElement).render(<App />);

@@ -1,0 +1,32 @@
+/* What shows before the app draws, and around it. */
+html {
+  background: #ffffff;
+}
+
+@media (prefers-color-scheme: dark) {
+  html {
+    background: #000000;
+  }
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* This blue keeps a contrast of 3:1 on both themes' grounds. */
+:focus-visible {
+  outline: 2px solid #0a84ff;
+  outline-offset: 1px;
+}
