@@ -1,0 +1,3 @@
+<resources>
+    <color name="ground">#000000</color>
+</resources>

@@ -1,0 +1,7 @@
+// uuid reads crypto.getRandomValues, which Hermes lacks, so this comes first.
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import { App } from './App';
+import { name } from './app.json';
+
+AppRegistry.registerComponent(name, () => App);

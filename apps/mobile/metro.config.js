@@ -1,0 +1,12 @@
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { serverUrl } = require('./server-url');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: [
+    path.join(__dirname, '../shared'),
+    path.join(__dirname, '../../node_modules'),
+  ],
+  // Babel inlines the address, and Metro's cache would not notice it changing.
+  cacheVersion: serverUrl(),
+});
