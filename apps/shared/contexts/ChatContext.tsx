@@ -1,0 +1,78 @@
+import { useQueryClient } from '@tanstack/react-query';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { QUERY_ROOT } from '../constants';
+import { useServerEvent } from '../hooks';
+import {
+  fetchAfresh,
+  fileMessage,
+  Outbox,
+  type UnsentMessage,
+} from '../services';
+import { useRequired } from './required-context';
+import { useLiveSocket, useSession } from './SessionContext';
+
+const OutboxContext = createContext<Outbox | null>(null);
+const UnreadContext = createContext(0);
+
+/** Keeps the chats up to date and the outbox running, whichever screen is open. */
+export function ChatProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const { store } = useSession();
+  const socket = useLiveSocket();
+  const cache = useQueryClient();
+  const [outbox] = useState(
+    () => new Outbox(store, socket, message => fileMessage(cache, message)),
+  );
+  const [unreadTotal, setUnreadTotal] = useState(0);
+
+  useEffect(() => outbox.start(), [outbox]);
+
+  useServerEvent('message', message => {
+    fileMessage(cache, message);
+    void fetchAfresh(cache, [QUERY_ROOT.conversations]);
+  });
+  useServerEvent('unread', ({ total, unread }) => {
+    setUnreadTotal(total);
+    // A count that rises comes with its message, which has already asked for the list.
+    if (unread === 0) void fetchAfresh(cache, [QUERY_ROOT.conversations]);
+  });
+  // Events are not replayed, so fetch what was missed while the socket was down.
+  useServerEvent('connect', () => {
+    for (const root of [
+      QUERY_ROOT.messages,
+      QUERY_ROOT.conversations,
+      QUERY_ROOT.item,
+    ]) {
+      void cache.invalidateQueries({ queryKey: [root] });
+    }
+  });
+
+  return (
+    <OutboxContext value={outbox}>
+      <UnreadContext value={unreadTotal}>{children}</UnreadContext>
+    </OutboxContext>
+  );
+}
+
+export const useOutbox = (): Outbox => useRequired(OutboxContext);
+
+export function useUnsentMessages(): readonly UnsentMessage[] {
+  const outbox = useOutbox();
+  return useSyncExternalStore(outbox.subscribe, outbox.unsent);
+}
+
+/** The messages that signing out would lose. */
+export const usePendingCount = (): number => useUnsentMessages().length;
+
+export const useUnreadTotal = (): number => use(UnreadContext);

@@ -1,0 +1,25 @@
+import type { chat as english } from '../en/chat';
+
+export const chat: typeof english = {
+  emptyTitle: 'Aún no hay chats',
+  emptyDetail: 'Pide o publica un objeto y tus chats aparecerán aquí.',
+  findItem: 'Buscar un objeto',
+  noMessages: 'Aún no hay mensajes',
+  fromYou: 'Tú: {{text}}',
+  from: '{{name}}: {{text}}',
+  unread_one: '{{count, whole}} mensaje sin leer',
+  unread_other: '{{count, whole}} mensajes sin leer',
+  gone: 'No se encuentra este chat',
+  firstMessageHint: 'Saluda y propón una hora para la recogida.',
+  messages: 'Mensajes',
+  message: 'Mensaje',
+  send: 'Enviar',
+  today: 'Hoy',
+  yesterday: 'Ayer',
+  pending: 'Pendiente',
+  notSent: 'No enviado',
+  discard: 'Descartar',
+  notStored: 'No queda espacio en el dispositivo: el mensaje no se ha enviado.',
+  reserve: 'Reservar para esta persona',
+  seeInstructions: 'Ver cómo recogerlo',
+};

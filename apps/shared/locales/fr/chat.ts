@@ -1,0 +1,27 @@
+import type { chat as english } from '../en/chat';
+
+export const chat: typeof english = {
+  emptyTitle: 'Aucune discussion',
+  emptyDetail:
+    'Demandez ou publiez un objet, et vos discussions apparaîtront ici.',
+  findItem: 'Trouver un objet',
+  noMessages: 'Aucun message',
+  fromYou: 'Vous\u00a0: {{text}}',
+  from: '{{name}}\u00a0: {{text}}',
+  unread_one: '{{count, whole}} message non lu',
+  unread_other: '{{count, whole}} messages non lus',
+  gone: 'Cette discussion est introuvable',
+  firstMessageHint: 'Dites bonjour et proposez un moment pour le retrait.',
+  messages: 'Messages',
+  message: 'Message',
+  send: 'Envoyer',
+  today: 'Aujourd’hui',
+  yesterday: 'Hier',
+  pending: 'En attente',
+  notSent: 'Non envoyé',
+  discard: 'Supprimer',
+  notStored:
+    'Cet appareil manque d’espace\u00a0: le message n’a pas été envoyé.',
+  reserve: 'Réserver pour cette personne',
+  seeInstructions: 'Voir les consignes de retrait',
+};

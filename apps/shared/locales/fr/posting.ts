@@ -1,0 +1,56 @@
+import type { posting as english } from '../en/posting';
+
+export const posting: typeof english = {
+  photos: 'Photos',
+  photosHint: 'La première photo sert de couverture.',
+  cover: 'Couverture',
+  makeCover: 'En couverture',
+  makeCoverOf: 'En couverture\u00a0: photo {{position}}',
+  removePhoto: 'Supprimer la photo {{position}}',
+  photoLost:
+    'Une photo de votre brouillon n’est plus sur cet appareil. Ajoutez-la de nouveau.',
+  tooManyPhotos_one: 'Il ne restait de place que pour {{count, whole}} photo.',
+  tooManyPhotos_other:
+    'Il ne restait de place que pour {{count, whole}} photos.',
+  camera: {
+    action: 'Prendre une photo',
+    deniedTitle: 'Appareil photo non autorisé',
+    denied:
+      'Autorisez l’appareil photo dans les réglages, ou choisissez des photos existantes.',
+    unavailable:
+      'L’appareil photo n’est pas disponible. Choisissez plutôt des photos.',
+  },
+  gallery: {
+    action: 'Choisir des photos',
+    deniedTitle: 'Accès aux photos non autorisé',
+    denied: 'Autorisez l’accès aux photos dans les réglages, ou prenez-en une.',
+    unavailable: 'Impossible d’ouvrir vos photos. Prenez-en plutôt une.',
+  },
+  title: 'Titre',
+  titleExample: 'Chaise en chêne, carton de romans…',
+  category: 'Catégorie',
+  categoryMissing: 'Choisissez une catégorie.',
+  description: 'Description',
+  descriptionExample: 'État, dimensions, pièces manquantes',
+  location: 'Lieu',
+  locationMissing: 'Indiquez où se trouve l’objet.',
+  locationFixed: 'Le lieu ne peut plus être modifié après la publication.',
+  availabilityExample: 'En semaine après 18\u00a0h',
+  instructionsExample: 'Adresse, code, étage',
+  publish: 'Publier',
+  uploading: 'Envoi des photos',
+  checkFields: 'Vérifiez les champs signalés en rouge.',
+  draftKept: 'Votre brouillon est conservé.',
+  draftNotStored:
+    'Cet appareil manque d’espace\u00a0: le brouillon sera perdu si vous fermez l’application.',
+  published: 'Votre objet est publié',
+  saved: 'Modifications enregistrées',
+  discardDraft: 'Supprimer le brouillon',
+  discardDraftTitle: 'Supprimer ce brouillon\u00a0?',
+  discardDraftDetail: 'Ses photos et son texte seront effacés de cet appareil.',
+  discardChangesTitle: 'Abandonner vos modifications\u00a0?',
+  discardChangesDetail: 'L’objet restera tel qu’il était.',
+  discard: 'Supprimer',
+  keepEditing: 'Continuer',
+  notEditable: 'Cet objet ne peut pas être modifié.',
+};

@@ -1,0 +1,87 @@
+import type { ItemState } from '../rules';
+import type { Item, ItemChanges, ItemSummary, NewItem, Page } from '../schemas';
+import { nullIfGone } from './call-failure';
+import type { Session } from './session.service';
+
+const pathOf = (itemId: string): string =>
+  `/items/${encodeURIComponent(itemId)}`;
+
+/** Null once the item is gone, so that this answer replaces any cached copy. */
+export function fetchItem(
+  session: Session,
+  itemId: string,
+): Promise<Item | null> {
+  return session.call<Item>('GET', pathOf(itemId)).catch(nullIfGone);
+}
+
+/** For a `clientId` that it has seen, the server answers with the item as first posted. */
+export function createItem(session: Session, item: NewItem): Promise<Item> {
+  return session.call('POST', '/items', { body: item });
+}
+
+export function changeItem(
+  session: Session,
+  itemId: string,
+  changes: ItemChanges,
+): Promise<Item> {
+  return session.call('PATCH', pathOf(itemId), { body: changes });
+}
+
+export function reserveItem(
+  session: Session,
+  itemId: string,
+  userId: string,
+): Promise<Item> {
+  return session.call('POST', `${pathOf(itemId)}/reserve`, {
+    body: { userId },
+  });
+}
+
+export function unreserveItem(session: Session, itemId: string): Promise<Item> {
+  return session.call('POST', `${pathOf(itemId)}/unreserve`);
+}
+
+export function giveItem(
+  session: Session,
+  itemId: string,
+  userId: string,
+): Promise<Item> {
+  return session.call('POST', `${pathOf(itemId)}/give`, { body: { userId } });
+}
+
+export function withdrawItem(session: Session, itemId: string): Promise<Item> {
+  return session.call('POST', `${pathOf(itemId)}/withdraw`);
+}
+
+export function setFavourite(
+  session: Session,
+  itemId: string,
+  isFavourite: boolean,
+): Promise<void> {
+  return session.call(
+    isFavourite ? 'PUT' : 'DELETE',
+    `/favourites/${encodeURIComponent(itemId)}`,
+  );
+}
+
+export function fetchOwnItems(
+  session: Session,
+  state?: ItemState,
+  cursor?: string,
+): Promise<Page<ItemSummary>> {
+  return session.page('/me/items', { state, cursor });
+}
+
+export function fetchCollectedItems(
+  session: Session,
+  cursor?: string,
+): Promise<Page<ItemSummary>> {
+  return session.page('/me/collected', { cursor });
+}
+
+export function fetchFavouriteItems(
+  session: Session,
+  cursor?: string,
+): Promise<Page<ItemSummary>> {
+  return session.page('/favourites', { cursor });
+}

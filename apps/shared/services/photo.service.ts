@@ -1,0 +1,44 @@
+import type { StoredPhoto } from '../schemas';
+import { CallFailure } from './call-failure';
+import { appendPhoto } from './photo-part';
+import type { Session } from './session.service';
+
+/** Enough for the largest photo on a link of 200 kbit/s. */
+const UPLOAD_TIME_LIMIT_MS = 90_000;
+
+/** An upright JPEG within the limits, still on the device. */
+export interface PickedPhoto {
+  uri: string;
+}
+
+/** `onProgress` hears the share sent so far, from 0 to 1. */
+export function uploadPhoto(
+  session: Session,
+  photo: PickedPhoto,
+  onProgress?: (share: number) => void,
+): Promise<StoredPhoto> {
+  const form = new FormData();
+  appendPhoto(form, 'file', photo.uri);
+
+  return session.authorised(
+    accessToken =>
+      new Promise((resolve, reject) => {
+        // Unlike fetch, XMLHttpRequest reports an upload's progress.
+        const request = new XMLHttpRequest();
+        request.open('POST', session.urlOf('/media'));
+        request.setRequestHeader('Authorization', `Bearer ${accessToken}`);
+        request.responseType = 'json';
+        request.timeout = UPLOAD_TIME_LIMIT_MS;
+        request.upload.onprogress = ({ loaded, total }) =>
+          total > 0 && onProgress?.(loaded / total);
+        request.onerror = () => reject(new CallFailure('unreachable'));
+        request.ontimeout = () => reject(new CallFailure('timed_out'));
+        request.onload = () => {
+          const answer = request.response as { data?: StoredPhoto } | null;
+          if (answer?.data) resolve(answer.data);
+          else reject(CallFailure.fromAnswer(answer));
+        };
+        request.send(form);
+      }),
+  );
+}
