@@ -11,3 +11,4 @@ export * from './numbers';
 export * from './search';
 export * from './sections';
 export * from './text';
+export * from './themes';

@@ -1,5 +1,5 @@
 import { Type, type Static } from '@sinclair/typebox';
-import { LANGUAGES } from '../rules';
+import { LANGUAGES, THEME_CHOICES } from '../rules';
 import {
   Id,
   Latitude,
@@ -9,9 +9,6 @@ import {
   RadiusKm,
   Timestamp,
 } from './common.schema';
-
-export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
-export type ThemeChoice = (typeof THEME_CHOICES)[number];
 
 /** What anyone may know of a user. */
 export const Person = Type.Object({

@@ -1,0 +1,55 @@
+import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { usePalette, useSession } from '../contexts';
+import type { Person } from '../schemas';
+import { Icon } from './Icon';
+import { Words } from './Words';
+
+interface Props {
+  person: Pick<Person, 'displayName' | 'avatarUrl'>;
+  size?: number;
+}
+
+export function Avatar({ person, size = 40 }: Props): ReactElement {
+  const colors = usePalette();
+  const session = useSession();
+  const [initial] = Array.from(person.displayName.trim());
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.disc,
+        {
+          width: size,
+          height: size,
+          borderRadius: size / 2,
+          backgroundColor: colors.primaryWash,
+        },
+      ]}
+    >
+      {initial ? (
+        <Words
+          tone="primary"
+          strong
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.42, lineHeight: size * 0.56 }}
+        >
+          {initial.toUpperCase()}
+        </Words>
+      ) : (
+        <Icon icon={faUser} size={size * 0.42} tone="primary" />
+      )}
+      {person.avatarUrl && (
+        <Image
+          source={{ uri: session.urlOf(person.avatarUrl) }}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

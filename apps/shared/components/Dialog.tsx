@@ -1,0 +1,118 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CORNER, SPACE } from '../constants';
+import { usePalette } from '../contexts';
+import { ActionButton, type ActionButtonProps } from './ActionButton';
+import { Words } from './Words';
+
+interface Props {
+  title: string;
+  /** For a dialog that draws its own heading. The title still names it to screen readers. */
+  hideTitle?: boolean;
+  onClose: () => void;
+  /** The second button. Without one, the dialog only offers to close. */
+  action?: ActionButtonProps;
+  closeLabel?: string;
+  /** Shown above the buttons, since a toast would lie behind the dialog. */
+  error?: string;
+  children?: ReactNode;
+}
+
+/** Open for as long as it is rendered. */
+export function Dialog({
+  title,
+  hideTitle,
+  onClose,
+  action,
+  closeLabel,
+  error,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const colors = usePalette();
+  const insets = useSafeAreaInsets();
+  const clearOfBars = {
+    marginTop: insets.top + SPACE.gutter,
+    marginBottom: insets.bottom + SPACE.gutter,
+  };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { backgroundColor: colors.scrim }]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          style={[
+            styles.dialog,
+            clearOfBars,
+            { backgroundColor: colors.raised, borderColor: colors.frostBorder },
+          ]}
+        >
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {!hideTitle && <Words size="section">{title}</Words>}
+            {children}
+            {error && (
+              <Words tone="error" role="alert">
+                {error}
+              </Words>
+            )}
+          </ScrollView>
+          <View style={styles.buttons}>
+            <ActionButton
+              kind="outlined"
+              label={closeLabel ?? t(action ? 'common.cancel' : 'common.close')}
+              onPress={onClose}
+              style={styles.button}
+            />
+            {action && <ActionButton {...action} style={styles.button} />}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  dialog: {
+    width: '85%',
+    maxWidth: 400,
+    flexShrink: 1,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderRadius: CORNER.dialog,
+    overflow: 'hidden',
+  },
+  content: { gap: SPACE.gap, padding: 20 },
+  buttons: {
+    flexDirection: 'row',
+    gap: SPACE.gap,
+    paddingHorizontal: 20,
+    paddingBottom: 20,
+  },
+  button: { flex: 1 },
+});

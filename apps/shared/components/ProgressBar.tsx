@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../constants';
+import { usePalette } from '../contexts';
+import { Words } from './Words';
+
+interface Props {
+  label: string;
+  /** The figure on the right, such as "7 / 10". */
+  reading: string;
+  /** From 0 to 1. */
+  fraction: number;
+  color?: string;
+}
+
+export function ProgressBar({
+  label,
+  reading,
+  fraction,
+  color,
+}: Props): ReactElement {
+  const colors = usePalette();
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      aria-valuetext={reading}
+      style={styles.progress}
+    >
+      <View style={styles.heading}>
+        <Words style={styles.label}>{label}</Words>
+        <Words strong>{reading}</Words>
+      </View>
+      <View style={[styles.track, { backgroundColor: colors.divider }]}>
+        <View
+          style={[
+            styles.track,
+            { width: `${percent}%`, backgroundColor: color ?? colors.primary },
+          ]}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: SPACE.tight },
+  heading: { flexDirection: 'row', gap: SPACE.tight },
+  label: { flex: 1 },
+  track: { height: 8, borderRadius: 4 },
+});

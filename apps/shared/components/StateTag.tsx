@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CORNER, SPACE } from '../constants';
+import { usePalette } from '../contexts';
+import type { ItemState } from '../rules';
+import { Words, type Tone } from './Words';
+
+const STATE_TONES: Record<ItemState, Tone> = {
+  available: 'success',
+  reserved: 'secondary',
+  given: 'primary',
+  withdrawn: 'muted',
+  hidden: 'error',
+};
+
+export function StateTag({ state }: { state: ItemState }): ReactElement {
+  const { t } = useTranslation();
+  const colors = usePalette();
+  const tone = STATE_TONES[state];
+  return (
+    <View style={[styles.tag, { borderColor: colors[tone] }]}>
+      <Words size="fine" tone={tone} strong>
+        {t(`common.states.${state}`)}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    paddingHorizontal: SPACE.tight,
+    paddingVertical: 2,
+    borderWidth: 1,
+    borderRadius: CORNER.control,
+  },
+});

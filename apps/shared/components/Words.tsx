@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { TEXT_STYLES, type Palette } from '../constants';
+import { usePalette } from '../contexts';
+
+export type Tone = keyof Palette;
+
+interface Props extends TextProps {
+  size?: keyof typeof TEXT_STYLES;
+  tone?: Tone;
+  strong?: boolean;
+  centred?: boolean;
+}
+
+/** All of the app's text. Titles and section names are headings to a screen reader. */
+export function Words({
+  size = 'body',
+  tone = 'text',
+  strong,
+  centred,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const colors = usePalette();
+  return (
+    <Text
+      role={size === 'title' || size === 'section' ? 'heading' : undefined}
+      {...rest}
+      style={[
+        styles[size],
+        strong && styles.strong,
+        centred && styles.centred,
+        { color: colors[tone] },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...TEXT_STYLES,
+  strong: { fontWeight: '600' },
+  centred: { textAlign: 'center' },
+});

@@ -1,0 +1,3 @@
+export * from './category.constants';
+export * from './query.constants';
+export * from './theme.constants';

@@ -1,0 +1,13 @@
+/** The first part of every cache key, so that a change can refresh all that it touches. */
+export const QUERY_ROOT = {
+  account: 'account',
+  feed: 'feed',
+  item: 'item',
+  ownItems: 'own-items',
+  collected: 'collected',
+  favourites: 'favourites',
+  impact: 'impact',
+  conversations: 'conversations',
+  messages: 'messages',
+  places: 'places',
+} as const;

@@ -1,0 +1,60 @@
+export const account = {
+  pitch: 'Give what you no longer need to someone round the corner.',
+  language: 'Language',
+  email: 'Email',
+  password: 'Password',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  signIn: 'Sign in',
+  newHere: 'New here? Enter your email and choose a password.',
+  create: {
+    title: 'Create an account?',
+    body: 'No account uses {{email}} yet.',
+    confirm: 'Create account',
+  },
+  recover: {
+    open: 'Forgot your password?',
+    code: 'Recovery code',
+    codeHint: 'The code you were shown when you created the account.',
+    newPassword: 'New password',
+    submit: 'Set new password',
+    leave: 'Back to sign-in',
+  },
+  recoveryCode: {
+    title: 'Keep your recovery code',
+    body: 'If you forget your password, this code is the only way back in. We send no email, and won’t show it again.',
+    saved: 'I’ve saved it',
+  },
+  setup: {
+    title: 'Set up your profile',
+    name: 'Display name',
+    nameHint: 'What your neighbours will see.',
+    addPhoto: 'Add a photo',
+    changePhoto: 'Change photo',
+    area: 'Your area',
+    areaHint: 'Used to measure distances. Nobody else sees it.',
+    areaMissing: 'Use your position or choose a city.',
+  },
+  settings: {
+    profile: 'Profile',
+    saved: 'Saved',
+    theme: 'Theme',
+    appearance: 'Appearance',
+    themes: {
+      system: 'System',
+      light: 'Light',
+      dark: 'Dark',
+    },
+    signedInAs: 'Signed in as {{email}}',
+    credits:
+      'Place names: GeoNames, CC BY 4.0. Icons: Font Awesome Free, CC BY 4.0.',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    body: 'Your draft and saved lists will be removed from this device.',
+    unsent_one: '{{count, whole}} message hasn’t been sent and will be lost.',
+    unsent_other:
+      '{{count, whole}} messages haven’t been sent and will be lost.',
+  },
+};

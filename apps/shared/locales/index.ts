@@ -1,0 +1,57 @@
+// Hermes has no Intl.PluralRules, without which French would read "0 objets".
+import 'intl-pluralrules';
+import { createInstance, type i18n } from 'i18next';
+import { formatNumber, type Language } from '../rules';
+import { en } from './en';
+import { es } from './es';
+import { fr } from './fr';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const CATALOGUES: Record<Language, typeof en> = { en, fr, es };
+
+/** Each language in its own words, for pickers. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  fr: 'Français',
+  en: 'English',
+  es: 'Español',
+};
+
+type Texts = { [key: string]: string | Texts };
+
+/** French and Spanish have a plural form for whole millions, where our `_other` texts serve. */
+function withMillions(texts: Texts): Texts {
+  return Object.fromEntries(
+    Object.entries(texts).flatMap(([key, text]): [string, string | Texts][] =>
+      typeof text === 'string'
+        ? [
+            [key, text],
+            [key.replace(/_other$/, '_many'), text],
+          ]
+        : [[key, withMillions(text)]],
+    ),
+  );
+}
+
+/** In a text, `{{count, whole}}` writes a whole number in the language's own way. */
+export function createTranslator(language: Language): i18n {
+  const translator = createInstance();
+  void translator.init({
+    lng: language,
+    fallbackLng: false,
+    resources: {
+      [language]: { translation: withMillions(CATALOGUES[language]) },
+    },
+    initAsync: false,
+    // React Native shows text as text, so there is no markup to escape.
+    interpolation: { escapeValue: false },
+  });
+  translator.services.formatter?.add('whole', (value: number) =>
+    formatNumber(value, language),
+  );
+  return translator;
+}

@@ -1,0 +1,64 @@
+import { dehydrate } from '@tanstack/react-query';
+import { expect, it } from 'vitest';
+import { createQueryCache, serialiseCache } from './cache.service';
+
+function savedQueries(
+  fill: (cache: ReturnType<typeof createQueryCache>) => void,
+) {
+  const cache = createQueryCache();
+  fill(cache);
+  const text = serialiseCache({
+    buster: '',
+    timestamp: 0,
+    clientState: dehydrate(cache),
+  });
+  cache.clear();
+  return JSON.parse(text).clientState.queries as {
+    queryKey: unknown[];
+    state: { data: unknown };
+  }[];
+}
+
+it('leaves pickup instructions off the device', () => {
+  const [saved] = savedQueries(cache =>
+    cache.setQueryData(['item', '1'], {
+      title: 'Chair',
+      pickupInstructions: 'Door code 4821',
+    }),
+  );
+  expect(saved.state.data).toEqual({ title: 'Chair' });
+});
+
+it('keeps the first three pages of a list', () => {
+  const [saved] = savedQueries(cache =>
+    cache.setQueryData(['feed'], {
+      pages: [1, 2, 3, 4],
+      pageParams: [null, 'a', 'b', 'c'],
+    }),
+  );
+  expect(saved.state.data).toEqual({
+    pages: [1, 2, 3],
+    pageParams: [null, 'a', 'b'],
+  });
+});
+
+it('keeps the ten latest of a kind, without crowding out the other kinds', () => {
+  const saved = savedQueries(cache => {
+    cache.setQueryData(['account'], {}, { updatedAt: 1 });
+    for (let id = 1; id <= 12; id++)
+      cache.setQueryData(['item', id], {}, { updatedAt: 100 + id });
+  });
+  expect(saved.map(({ queryKey }) => queryKey[1] ?? queryKey[0])).toEqual([
+    12,
+    11,
+    10,
+    9,
+    8,
+    7,
+    6,
+    5,
+    4,
+    3,
+    'account',
+  ]);
+});

@@ -1,0 +1,84 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient, type InfiniteData } from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
+import { failureCodeOf } from './call-failure';
+import type { KeyValueStore } from './storage.service';
+
+/** Raise it when a cached shape changes: the old cache is then dropped and fetched again. */
+const CACHE_FORMAT = '1';
+const DAY_MS = 24 * 60 * 60 * 1000;
+const KEPT_ON_DEVICE = { queriesPerRoot: 10, pagesPerList: 3 };
+
+export function createQueryCache(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // "always": offline, a call fails and says so, where the default would wait in silence.
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        gcTime: DAY_MS,
+        retry: (failures, error) =>
+          failures < 1 && failureCodeOf(error) === 'server_error',
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+function firstPagesOf(data: unknown): unknown {
+  const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
+  if (!pages || !pageParams) return data;
+  const { pagesPerList } = KEPT_ON_DEVICE;
+  return {
+    pages: pages.slice(0, pagesPerList),
+    pageParams: pageParams.slice(0, pagesPerList),
+  };
+}
+
+/** The most recent answers of each kind, without pickup instructions, which may hold an address. */
+export function serialiseCache(cache: PersistedClient): string {
+  const keptByRoot = new Map<unknown, number>();
+  const queries = [...cache.clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter(({ queryKey: [root] }) => {
+      const kept = keptByRoot.get(root) ?? 0;
+      keptByRoot.set(root, kept + 1);
+      return kept < KEPT_ON_DEVICE.queriesPerRoot;
+    })
+    .map(query => ({
+      ...query,
+      state: {
+        ...query.state,
+        data: firstPagesOf(query.state.data),
+        status: 'success',
+        error: null,
+        fetchFailureReason: null,
+        isInvalidated: true,
+      },
+    }));
+  return JSON.stringify(
+    { ...cache, clientState: { mutations: [], queries } },
+    (key, value: unknown) => (key === 'pickupInstructions' ? undefined : value),
+  );
+}
+
+export function cachePersistence(
+  store: KeyValueStore,
+): PersistQueryClientProviderProps['persistOptions'] {
+  return {
+    persister: createAsyncStoragePersister({
+      storage: store,
+      key: 'cache',
+      serialize: serialiseCache,
+    }),
+    buster: CACHE_FORMAT,
+    maxAge: 30 * DAY_MS,
+    // A failed refresh keeps its last data, which is what an offline start shows.
+    dehydrateOptions: {
+      shouldDehydrateQuery: query => query.state.data !== undefined,
+    },
+  };
+}
