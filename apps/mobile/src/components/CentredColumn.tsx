@@ -1,0 +1,42 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { NotifierRoot } from 'react-native-notifier';
+import { SIZE } from '@item-sharing/shared/constants';
+import { useAppearance } from '@item-sharing/shared/contexts';
+import { tellSystem } from '../platform/system-appearance';
+
+/** The app's ground. On a tablet or in a wide window, the screens keep to a column. */
+export function CentredColumn({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const { colors, scheme, language, theme } = useAppearance();
+  const isWide = useWindowDimensions().width > SIZE.column;
+
+  useEffect(
+    () => tellSystem({ language, theme }, scheme),
+    [language, theme, scheme],
+  );
+
+  return (
+    <View style={[styles.ground, { backgroundColor: colors.background }]}>
+      <View
+        style={[
+          styles.column,
+          isWide && styles.ruled,
+          { borderColor: colors.divider },
+        ]}
+      >
+        {children}
+        <NotifierRoot />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { flex: 1, alignItems: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: SIZE.column, overflow: 'hidden' },
+  ruled: { borderLeftWidth: 1, borderRightWidth: 1 },
+});

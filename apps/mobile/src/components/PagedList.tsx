@@ -1,0 +1,72 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { useState, type ReactElement, type Ref } from 'react';
+import { View } from 'react-native';
+import { QueryFallback } from '@item-sharing/shared/components';
+import { SPACE } from '@item-sharing/shared/constants';
+import type { PagedQuery } from '@item-sharing/shared/hooks';
+import { useClearance } from './useClearance';
+
+interface Props<Row> extends Omit<FlashListProps<Row>, 'data' | 'onRefresh'> {
+  query: PagedQuery<Row>;
+  empty: ReactElement;
+  /** What a pull does, if more than fetching the list again. */
+  onPull?: () => Promise<unknown>;
+  ref?: Ref<FlashListRef<Row>>;
+}
+
+const idOf = (row: { id: string }): string => row.id;
+
+/** A list with paging, pull to refresh, and its loading, empty and error states. */
+export function PagedList<Row extends { id: string }>({
+  query,
+  empty,
+  onPull,
+  ...list
+}: Props<Row>): ReactElement {
+  const { bottom } = useClearance();
+  const [isPulled, setIsPulled] = useState(false);
+
+  const pull = async (): Promise<void> => {
+    setIsPulled(true);
+    await (onPull ? onPull() : query.refetch());
+    setIsPulled(false);
+  };
+  const loadMore = (): void => {
+    // Waits for a refresh in flight, whose cursors would otherwise be thrown away.
+    if (query.hasNextPage && !query.isFetchNextPageError) {
+      void query.fetchNextPage({ cancelRefetch: false });
+    }
+  };
+  const nextPage = {
+    error: query.error,
+    isFetching: query.isFetching,
+    refetch: query.fetchNextPage,
+  };
+
+  return (
+    <FlashList
+      data={query.data}
+      keyExtractor={idOf}
+      refreshing={isPulled}
+      onRefresh={() => void pull()}
+      onEndReached={loadMore}
+      onEndReachedThreshold={2}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListEmptyComponent={query.data ? empty : <QueryFallback query={query} />}
+      ListFooterComponent={
+        <View style={{ paddingBottom: bottom + SPACE.gutter }}>
+          {(query.isFetchingNextPage || query.isFetchNextPageError) && (
+            <QueryFallback query={nextPage} />
+          )}
+        </View>
+      }
+      {...list}
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import { Words } from '@item-sharing/shared/components';
+import { SIZE, SPACE } from '@item-sharing/shared/constants';
+import { useClearance } from './useClearance';
+
+/** Keeps a screen below the status bar and above the keyboard. */
+export function ScreenFrame({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const { top, headerHeight } = useClearance();
+  return (
+    // Android draws edge to edge, so it no longer resizes the window for the keyboard either.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={headerHeight}
+      style={[styles.frame, { paddingTop: top }]}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A frame whose content scrolls, with the gutter and the gap between sections. */
+export function ScrollingScreen({
+  contentContainerStyle,
+  ...rest
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
+  const { bottom } = useClearance();
+  return (
+    <ScreenFrame>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        {...rest}
+        contentContainerStyle={[
+          styles.content,
+          contentContainerStyle,
+          { paddingBottom: bottom + SPACE.section },
+        ]}
+      />
+    </ScreenFrame>
+  );
+}
+
+/** A tab screen's title, with room for buttons at its end. */
+export function PageTitle({
+  title,
+  children,
+}: {
+  title: string;
+  children?: ReactNode;
+}): ReactElement {
+  return (
+    <View style={styles.titleRow}>
+      <Words size="title" style={styles.title}>
+        {title}
+      </Words>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: SPACE.section,
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: SPACE.tight,
+  },
+  titleRow: {
+    minHeight: SIZE.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,102 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppearance } from '@item-sharing/shared/contexts';
+import { useRefreshItems, useServerEvent } from '@item-sharing/shared/hooks';
+import { BadgeCelebration } from '../components/badges/BadgeCelebration';
+import { ChatScreen } from '../screens/ChatScreen';
+import { EditItemScreen } from '../screens/EditItemScreen';
+import { ImpactScreen } from '../screens/ImpactScreen';
+import { ItemDetailScreen } from '../screens/ItemDetailScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { MainTabs } from './MainTabs';
+import { BROWSER_PATHS, type StackRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+function useNavigationTheme(): Theme {
+  const { colors, scheme } = useAppearance();
+  return useMemo(
+    () => ({
+      ...(scheme === 'dark' ? DarkTheme : DefaultTheme),
+      colors: {
+        primary: colors.primary,
+        background: colors.background,
+        card: colors.background,
+        text: colors.text,
+        border: colors.divider,
+        notification: colors.error,
+      },
+    }),
+    [colors, scheme],
+  );
+}
+
+export function MainStack(): ReactElement {
+  const { t } = useTranslation();
+  const theme = useNavigationTheme();
+  const refreshItems = useRefreshItems();
+  useServerEvent('itemState', () => void refreshItems());
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={BROWSER_PATHS}
+      documentTitle={{
+        formatter: options =>
+          [options?.title, t('common.appName')].filter(Boolean).join(' · '),
+      }}
+    >
+      <BottomSheetModalProvider>
+        <Stack.Navigator
+          screenOptions={{
+            headerTitleAlign: 'center',
+            headerBackButtonDisplayMode: 'minimal',
+            headerBackTitle: t('common.back'),
+          }}
+        >
+          <Stack.Screen
+            name="Tabs"
+            component={MainTabs}
+            options={{ headerShown: false }}
+          />
+          <Stack.Screen
+            name="ItemDetail"
+            component={ItemDetailScreen}
+            getId={({ params }) => params.itemId}
+            options={{ title: t('common.screens.item') }}
+          />
+          <Stack.Screen
+            name="EditItem"
+            component={EditItemScreen}
+            options={{ title: t('common.screens.editItem') }}
+          />
+          <Stack.Screen
+            name="Chat"
+            component={ChatScreen}
+            getId={({ params }) => params.conversationId}
+            options={{ title: t('common.screens.chat') }}
+          />
+          <Stack.Screen
+            name="Impact"
+            component={ImpactScreen}
+            options={{ title: t('common.screens.impact') }}
+          />
+          <Stack.Screen
+            name="Settings"
+            component={SettingsScreen}
+            options={{ title: t('common.screens.settings') }}
+          />
+        </Stack.Navigator>
+        <BadgeCelebration />
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

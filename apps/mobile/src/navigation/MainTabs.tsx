@@ -1,0 +1,98 @@
+import { faCircleUser } from '@fortawesome/free-solid-svg-icons/faCircleUser';
+import { faComments } from '@fortawesome/free-solid-svg-icons/faComments';
+import { faCompass } from '@fortawesome/free-solid-svg-icons/faCompass';
+import { faSquarePlus } from '@fortawesome/free-solid-svg-icons/faSquarePlus';
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  Frost,
+  Icon,
+  type IconDefinition,
+} from '@item-sharing/shared/components';
+import { SIZE } from '@item-sharing/shared/constants';
+import { usePalette } from '@item-sharing/shared/contexts';
+import { useUnreadTotal } from '@item-sharing/shared/contexts/ChatContext';
+import { ChatsScreen } from '../screens/ChatsScreen';
+import { DiscoverScreen } from '../screens/DiscoverScreen';
+import { PostScreen } from '../screens/PostScreen';
+import { ProfileScreen } from '../screens/ProfileScreen';
+import type { TabRoutes } from './routes';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+function iconTab(
+  icon: IconDefinition,
+  title: string,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => (
+      <Icon icon={icon} size={24} tone={focused ? 'primary' : 'inputBorder'} />
+    ),
+  };
+}
+
+export function MainTabs(): ReactElement {
+  const { t } = useTranslation();
+  const colors = usePalette();
+  const insets = useSafeAreaInsets();
+  const unread = useUnreadTotal();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarShowLabel: false,
+        tabBarHideOnKeyboard: true,
+        tabBarLabelPosition: 'below-icon',
+        tabBarBackground: () => <Frost />,
+        tabBarStyle: [styles.bar, { height: SIZE.tabBar + insets.bottom }],
+        tabBarIconStyle: styles.icon,
+        tabBarBadgeStyle: {
+          backgroundColor: colors.error,
+          color: colors.onPrimary,
+        },
+      }}
+    >
+      <Tabs.Screen
+        name="Discover"
+        component={DiscoverScreen}
+        options={iconTab(faCompass, t('common.tabs.discover'))}
+      />
+      <Tabs.Screen
+        name="Post"
+        component={PostScreen}
+        options={iconTab(faSquarePlus, t('common.tabs.post'))}
+      />
+      <Tabs.Screen
+        name="Chats"
+        component={ChatsScreen}
+        options={{
+          ...iconTab(faComments, t('common.tabs.chats')),
+          ...(unread > 0 && {
+            tabBarBadge: unread > 99 ? '99+' : unread,
+            tabBarAccessibilityLabel: t('common.tabs.chatsUnread', {
+              count: unread,
+            }),
+          }),
+        }}
+      />
+      <Tabs.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={iconTab(faCircleUser, t('common.tabs.profile'))}
+      />
+    </Tabs.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { position: 'absolute', elevation: 0 },
+  icon: { marginVertical: 'auto' },
+});

@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionButton,
+  TextField,
+  useToasts,
+} from '@item-sharing/shared/components';
+import { useAccount, useLanguage } from '@item-sharing/shared/contexts';
+import { useSaveAccount, useWording } from '@item-sharing/shared/hooks';
+import type { Account } from '@item-sharing/shared/schemas';
+import { SpotField, type Spot } from '../../components/location/SpotField';
+import { AvatarField } from './AvatarField';
+
+interface Props {
+  submitLabel: string;
+  onSaved?: () => void;
+}
+
+function homeOf({
+  homeLat: lat,
+  homeLng: lng,
+  homeLabel: label,
+}: Account): Spot | null {
+  return lat === null || lng === null ? null : { lat, lng, label };
+}
+
+/** Picture, name and home point, for both the first set-up and Settings. */
+export function ProfileForm({ submitLabel, onSaved }: Props): ReactElement {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const language = useLanguage();
+  const saveAccount = useSaveAccount();
+  const wording = useWording();
+  const toasts = useToasts();
+  const [displayName, setDisplayName] = useState(account.displayName);
+  const [home, setHome] = useState(homeOf(account));
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const nameProblem = wording.lengthProblem('displayName', displayName);
+
+  const submit = (): void => {
+    setWasSubmitted(true);
+    if (nameProblem || !home) return;
+    saveAccount.mutate(
+      {
+        displayName,
+        language,
+        homeLat: home.lat,
+        homeLng: home.lng,
+        homeLabel: home.label,
+      },
+      { onSuccess: onSaved, onError: error => toasts.failure(error, submit) },
+    );
+  };
+
+  return (
+    <>
+      <AvatarField displayName={displayName} />
+      <TextField
+        label={t('account.setup.name')}
+        hint={t('account.setup.nameHint')}
+        error={wasSubmitted ? nameProblem : undefined}
+        counted="displayName"
+        autoComplete="given-name"
+        autoCapitalize="words"
+        value={displayName}
+        onChangeText={setDisplayName}
+      />
+      <SpotField
+        label={t('account.setup.area')}
+        hint={t('account.setup.areaHint')}
+        error={
+          wasSubmitted && !home ? t('account.setup.areaMissing') : undefined
+        }
+        value={home}
+        onChange={setHome}
+      />
+      <ActionButton
+        label={submitLabel}
+        busy={saveAccount.isPending}
+        onPress={submit}
+      />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Dialog, Words } from '@item-sharing/shared/components';
+import { useSession } from '@item-sharing/shared/contexts';
+import { usePendingCount } from '@item-sharing/shared/contexts/ChatContext';
+
+export function SignOutButton(): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  const unsent = usePendingCount();
+  const [isAsking, setIsAsking] = useState(false);
+  const label = t('account.signOut.action');
+  return (
+    <>
+      <ActionButton
+        kind="danger"
+        label={label}
+        onPress={() => setIsAsking(true)}
+      />
+      {isAsking && (
+        <Dialog
+          title={t('account.signOut.title')}
+          onClose={() => setIsAsking(false)}
+          action={{
+            kind: 'danger',
+            label,
+            onPress: () => void session.signOut(),
+          }}
+        >
+          {unsent > 0 && (
+            <Words strong>
+              {t('account.signOut.unsent', { count: unsent })}
+            </Words>
+          )}
+          <Words>{t('account.signOut.body')}</Words>
+        </Dialog>
+      )}
+    </>
+  );
+}

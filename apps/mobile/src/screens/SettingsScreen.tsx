@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FrostedCard, useToasts, Words } from '@item-sharing/shared/components';
+import { SPACE } from '@item-sharing/shared/constants';
+import { useAccount } from '@item-sharing/shared/contexts';
+import { ScrollingScreen } from '../components/ScreenFrame';
+import { AppearanceCard } from './Account/AppearanceCard';
+import { ProfileForm } from './Account/ProfileForm';
+import { SignOutButton } from './Account/SignOutButton';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { email } = useAccount();
+  const toasts = useToasts();
+  return (
+    <ScrollingScreen contentContainerStyle={styles.screen}>
+      <AppearanceCard />
+      <FrostedCard title={t('account.settings.profile')}>
+        <ProfileForm
+          submitLabel={t('common.save')}
+          onSaved={() => toasts.success(t('account.settings.saved'))}
+        />
+      </FrostedCard>
+      <View style={styles.closing}>
+        <Words size="small" tone="muted" centred>
+          {t('account.settings.signedInAs', { email })}
+        </Words>
+        <SignOutButton />
+        <Words size="fine" tone="muted" centred>
+          {t('account.settings.credits')}
+        </Words>
+      </View>
+    </ScrollingScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { paddingTop: SPACE.gutter },
+  closing: { gap: SPACE.gap },
+});

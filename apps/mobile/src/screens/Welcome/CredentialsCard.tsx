@@ -1,0 +1,107 @@
+import { faEye } from '@fortawesome/free-solid-svg-icons/faEye';
+import { faEyeSlash } from '@fortawesome/free-solid-svg-icons/faEyeSlash';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import {
+  ActionButton,
+  Dialog,
+  FrostedCard,
+  IconButton,
+  TextField,
+  Words,
+} from '@item-sharing/shared/components';
+import { canonicalEmail } from '@item-sharing/shared/rules';
+import type { SignedIn } from '@item-sharing/shared/schemas';
+import { useCredentialsForm } from './useCredentialsForm';
+
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+export function CredentialsCard({
+  onSignedIn,
+}: {
+  onSignedIn: (signedIn: SignedIn) => Promise<void>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { mode, isBusy, setMode, field, submit } =
+    useCredentialsForm(onSignedIn);
+  const [showsPassword, setShowsPassword] = useState(false);
+  const passwordInput = useRef<TextInput>(null);
+  const isRecovering = mode === 'recover';
+
+  return (
+    <FrostedCard>
+      <TextField
+        {...field('email')}
+        {...VERBATIM}
+        label={t('account.email')}
+        inputMode="email"
+        autoComplete="email"
+        enterKeyHint="next"
+        onSubmitEditing={() => passwordInput.current?.focus()}
+      />
+      <TextField
+        {...field('password')}
+        {...VERBATIM}
+        ref={passwordInput}
+        label={t(
+          isRecovering ? 'account.recover.newPassword' : 'account.password',
+        )}
+        hint={isRecovering ? undefined : t('account.newHere')}
+        secureTextEntry={!showsPassword}
+        autoComplete={isRecovering ? 'new-password' : 'current-password'}
+        enterKeyHint={isRecovering ? 'done' : 'go'}
+        onSubmitEditing={isRecovering ? undefined : submit}
+        trailing={
+          <IconButton
+            icon={showsPassword ? faEyeSlash : faEye}
+            label={t(
+              showsPassword ? 'account.hidePassword' : 'account.showPassword',
+            )}
+            tone="muted"
+            onPress={() => setShowsPassword(!showsPassword)}
+          />
+        }
+      />
+      {isRecovering && (
+        <TextField
+          {...field('recoveryCode')}
+          {...VERBATIM}
+          label={t('account.recover.code')}
+          hint={t('account.recover.codeHint')}
+          enterKeyHint="go"
+          onSubmitEditing={submit}
+        />
+      )}
+      <ActionButton
+        label={t(isRecovering ? 'account.recover.submit' : 'account.signIn')}
+        busy={isBusy}
+        onPress={submit}
+      />
+      <ActionButton
+        kind="plain"
+        label={t(
+          isRecovering ? 'account.recover.leave' : 'account.recover.open',
+        )}
+        onPress={() => setMode(isRecovering ? 'sign-in' : 'recover')}
+      />
+      {mode === 'create' && (
+        <Dialog
+          title={t('account.create.title')}
+          onClose={() => setMode('sign-in')}
+          action={{
+            label: t('account.create.confirm'),
+            busy: isBusy,
+            onPress: submit,
+          }}
+        >
+          <Words>
+            {t('account.create.body', {
+              email: canonicalEmail(field('email').value),
+            })}
+          </Words>
+        </Dialog>
+      )}
+    </FrostedCard>
+  );
+}

@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { useToasts } from '@item-sharing/shared/components';
+import { useWording } from '@item-sharing/shared/hooks';
+import { emailProblem, passwordProblem } from '@item-sharing/shared/rules';
+import type { SignedIn } from '@item-sharing/shared/schemas';
+import {
+  CallFailure,
+  failureCodeOf,
+  requestRecovery,
+  requestSignIn,
+  type FailureCode,
+} from '@item-sharing/shared/services';
+import { SERVER_ADDRESS } from '../../platform/server-address';
+
+export type CredentialField = 'email' | 'password' | 'recoveryCode';
+
+/** `create` is a sign-in that waits for the user to agree to a new account. */
+type Mode = 'sign-in' | 'create' | 'recover';
+
+const FIELD_AT_FAULT: Partial<Record<FailureCode, CredentialField>> = {
+  email_invalid: 'email',
+  account_unknown: 'email',
+  password_too_short: 'password',
+  password_too_long: 'password',
+  password_wrong: 'password',
+  recovery_wrong: 'recoveryCode',
+};
+
+interface CredentialsForm {
+  mode: Mode;
+  isBusy: boolean;
+  setMode: (mode: Mode) => void;
+  field: (name: CredentialField) => {
+    value: string;
+    error?: string;
+    onChangeText: (text: string) => void;
+  };
+  submit: () => void;
+}
+
+export function useCredentialsForm(
+  onSignedIn: (signedIn: SignedIn) => Promise<void>,
+): CredentialsForm {
+  const wording = useWording();
+  const toasts = useToasts();
+  const [mode, setMode] = useState<Mode>('sign-in');
+  const [values, setValues] = useState({
+    email: '',
+    password: '',
+    recoveryCode: '',
+  });
+  const [fault, setFault] = useState<unknown>(null);
+  const [isBusy, setIsBusy] = useState(false);
+
+  const ask = (): Promise<SignedIn> => {
+    const { email, password } = values;
+    const problem = emailProblem(email) ?? passwordProblem(password);
+    if (problem) throw new CallFailure(problem);
+    return mode === 'recover'
+      ? requestRecovery(SERVER_ADDRESS, values)
+      : requestSignIn(SERVER_ADDRESS, {
+          email,
+          password,
+          create: mode === 'create',
+        });
+  };
+
+  const send = async (): Promise<void> => {
+    setFault(null);
+    setIsBusy(true);
+    try {
+      await onSignedIn(await ask());
+    } catch (error) {
+      const code = failureCodeOf(error);
+      if (mode === 'create') setMode('sign-in');
+      if (mode === 'sign-in' && code === 'account_unknown') setMode('create');
+      else if (FIELD_AT_FAULT[code]) setFault(error);
+      else toasts.failure(error, () => void send());
+    } finally {
+      setIsBusy(false);
+    }
+  };
+
+  return {
+    mode,
+    isBusy,
+    setMode: next => {
+      setFault(null);
+      setMode(next);
+    },
+    field: name => ({
+      value: values[name],
+      error:
+        FIELD_AT_FAULT[failureCodeOf(fault)] === name
+          ? wording.failure(fault)
+          : undefined,
+      onChangeText: text => {
+        setFault(null);
+        setValues(current => ({ ...current, [name]: text }));
+      },
+    }),
+    submit: () => {
+      if (!isBusy) void send();
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Words } from '@item-sharing/shared/components';
+import { SPACE } from '@item-sharing/shared/constants';
+import { useAppearance } from '@item-sharing/shared/contexts';
+import type { SignedIn } from '@item-sharing/shared/schemas';
+import { LanguagePicker } from '../components/LanguagePicker';
+import { ScrollingScreen } from '../components/ScreenFrame';
+import { AppMark } from './Welcome/AppMark';
+import { CredentialsCard } from './Welcome/CredentialsCard';
+
+interface Props {
+  sessionExpired: boolean;
+  onSignedIn: (signedIn: SignedIn) => Promise<void>;
+}
+
+export function WelcomeScreen({
+  sessionExpired,
+  onSignedIn,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { theme, choose } = useAppearance();
+  return (
+    <ScrollingScreen>
+      <View style={styles.language}>
+        <LanguagePicker onChange={language => choose({ language, theme })} />
+      </View>
+      <View style={styles.middle}>
+        <View style={styles.pitch}>
+          <AppMark />
+          <Words size="title" centred>
+            {t('common.appName')}
+          </Words>
+          <Words size="row" tone="muted" centred>
+            {t('account.pitch')}
+          </Words>
+          {sessionExpired && (
+            <Words role="alert" tone="error" centred>
+              {t('failures.refresh_refused')}
+            </Words>
+          )}
+        </View>
+        <CredentialsCard onSignedIn={onSignedIn} />
+      </View>
+    </ScrollingScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  language: { alignSelf: 'flex-end', minWidth: 144 },
+  middle: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    width: '100%',
+    maxWidth: 420,
+    gap: SPACE.section,
+    paddingBottom: SPACE.section,
+  },
+  pitch: {
+    alignItems: 'center',
+    gap: SPACE.gap,
+    paddingHorizontal: SPACE.gutter,
+  },
+});
