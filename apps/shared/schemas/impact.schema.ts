@@ -21,3 +21,17 @@ export const ImpactRecord = Type.Object({
   ),
 });
 export type ImpactRecord = Static<typeof ImpactRecord>;
+
+export const CelebrationClaim = Type.Object({
+  claimId: Id,
+  givenCount: Type.Integer({ minimum: 0, maximum: 1_000_000_000 }),
+});
+export type CelebrationClaim = Static<typeof CelebrationClaim>;
+
+export const CelebrationVerdict = Type.Object({
+  granted: Type.Boolean({
+    description:
+      'True for the first claimId to ask for the badge of this count, however often it asks.',
+  }),
+});
+export type CelebrationVerdict = Static<typeof CelebrationVerdict>;
