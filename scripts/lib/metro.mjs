@@ -1,0 +1,44 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { ROOT, run } from './run.mjs';
+
+export const MOBILE = join(ROOT, 'apps/mobile');
+
+/**
+ * Bundles as a release build does, and returns the bundle's path.
+ * @param {string} name
+ * @param {string[]} options
+ */
+export function releaseBundle(name, options) {
+  mkdirSync(join(MOBILE, 'dist'), { recursive: true });
+  const bundle = join(MOBILE, 'dist', `${name}.js`);
+  run(
+    'npx',
+    [
+      'react-native',
+      'bundle',
+      '--dev=false',
+      '--minify=false',
+      `--bundle-output=${bundle}`,
+      ...options,
+    ],
+    { cwd: MOBILE, env: { ...process.env, NODE_ENV: 'production' } },
+  );
+  return bundle;
+}
+
+/**
+ * The path of one of Hermes's programs. None is published for Linux on Arm, where this says so.
+ * @param {string} folder
+ * @param {string} program
+ */
+export function hermesProgram(folder, program) {
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    console.warn(
+      `SKIPPED: there is no ${program} for Linux on ${process.arch}.`,
+    );
+    return undefined;
+  }
+  const system = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
+  return join(ROOT, 'node_modules', folder, system, program);
+}
