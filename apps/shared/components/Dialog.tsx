@@ -14,10 +14,12 @@ import { usePalette } from '../contexts';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { Words } from './Words';
 
-interface Props {
+export interface DialogProps {
   title: string;
   /** For a dialog that draws its own heading. The title still names it to screen readers. */
   hideTitle?: boolean;
+  /** A picture across the top, edge to edge. */
+  banner?: ReactNode;
   onClose: () => void;
   /** The second button. Without one, the dialog only offers to close. */
   action?: ActionButtonProps;
@@ -28,7 +30,24 @@ interface Props {
 }
 
 /** Open for as long as it is rendered. */
-export function Dialog({
+export function Dialog(props: DialogProps): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={props.title}
+      onRequestClose={props.onClose}
+    >
+      <DialogPanel {...props} />
+    </Modal>
+  );
+}
+
+/** The scrim and the card, which fill their parent. */
+export function DialogPanel({
+  banner,
   title,
   hideTitle,
   onClose,
@@ -36,7 +55,7 @@ export function Dialog({
   closeLabel,
   error,
   children,
-}: Props): ReactElement {
+}: DialogProps): ReactElement {
   const { t } = useTranslation();
   const colors = usePalette();
   const insets = useSafeAreaInsets();
@@ -45,35 +64,26 @@ export function Dialog({
     marginBottom: insets.bottom + SPACE.gutter,
   };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.scrim, { backgroundColor: colors.scrim }]}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { backgroundColor: colors.scrim }]}
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <View
+        style={[
+          styles.dialog,
+          clearOfBars,
+          { backgroundColor: colors.raised, borderColor: colors.frostBorder },
+        ]}
       >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <View
-          style={[
-            styles.dialog,
-            clearOfBars,
-            { backgroundColor: colors.raised, borderColor: colors.frostBorder },
-          ]}
-        >
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
+        <ScrollView keyboardShouldPersistTaps="handled">
+          {banner}
+          <View style={styles.content}>
             {!hideTitle && <Words size="section">{title}</Words>}
             {children}
             {error && (
@@ -81,19 +91,19 @@ export function Dialog({
                 {error}
               </Words>
             )}
-          </ScrollView>
-          <View style={styles.buttons}>
-            <ActionButton
-              kind="outlined"
-              label={closeLabel ?? t(action ? 'common.cancel' : 'common.close')}
-              onPress={onClose}
-              style={styles.button}
-            />
-            {action && <ActionButton {...action} style={styles.button} />}
           </View>
+        </ScrollView>
+        <View style={styles.buttons}>
+          <ActionButton
+            kind="outlined"
+            label={closeLabel ?? t(action ? 'common.cancel' : 'common.close')}
+            onPress={onClose}
+            style={styles.button}
+          />
+          {action && <ActionButton {...action} style={styles.button} />}
         </View>
-      </KeyboardAvoidingView>
-    </Modal>
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
