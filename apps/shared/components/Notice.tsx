@@ -12,7 +12,7 @@ import { Words } from './Words';
 interface Props {
   icon: IconDefinition;
   title: string;
-  detail?: string;
+  detail?: string | ReactElement;
   /** One or two buttons. */
   children?: ReactNode;
 }
@@ -25,10 +25,12 @@ export function Notice({ icon, title, detail, children }: Props): ReactElement {
       <Words size="row" strong centred>
         {title}
       </Words>
-      {detail && (
+      {typeof detail === 'string' ? (
         <Words tone="muted" centred>
           {detail}
         </Words>
+      ) : (
+        detail
       )}
       {children && <View style={styles.actions}>{children}</View>}
     </View>

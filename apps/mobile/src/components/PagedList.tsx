@@ -10,8 +10,22 @@ import { SPACE } from '@item-sharing/shared/constants';
 import type { PagedQuery } from '@item-sharing/shared/hooks';
 import { useClearance } from './useClearance';
 
+/** What a list needs of a paged query. */
+export interface ListSource<Row> extends Pick<
+  PagedQuery<Row>,
+  | 'data'
+  | 'error'
+  | 'hasNextPage'
+  | 'isFetching'
+  | 'isFetchingNextPage'
+  | 'isFetchNextPageError'
+> {
+  refetch: () => Promise<unknown>;
+  fetchNextPage: (options?: { cancelRefetch: boolean }) => Promise<unknown>;
+}
+
 interface Props<Row> extends Omit<FlashListProps<Row>, 'data' | 'onRefresh'> {
-  query: PagedQuery<Row>;
+  query: ListSource<Row>;
   empty: ReactElement;
   /** What a pull does, if more than fetching the list again. */
   onPull?: () => Promise<unknown>;
