@@ -5,6 +5,7 @@ import { formatNumber, type Language } from '../rules';
 import { en } from './en';
 import { es } from './es';
 import { fr } from './fr';
+import { withDe } from './fr/grammar';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -53,5 +54,6 @@ export function createTranslator(language: Language): i18n {
   translator.services.formatter?.add('whole', (value: number) =>
     formatNumber(value, language),
   );
+  translator.services.formatter?.add('de', withDe);
   return translator;
 }

@@ -54,9 +54,20 @@ export function pointAt(
   };
 }
 
-export function publicPointOf(item: {
+interface Published {
   publicLat: number;
   publicLng: number;
-}): GeoPoint {
+}
+
+export function publicPointOf(item: Published): GeoPoint {
   return { lat: item.publicLat, lng: item.publicLng };
+}
+
+export function nearestFirst<Item extends Published>(
+  items: Item[],
+  from: GeoPoint,
+): Item[] {
+  const metresTo = (item: Item): number =>
+    distanceMetres(from, publicPointOf(item));
+  return [...items].sort((a, b) => metresTo(a) - metresTo(b));
 }

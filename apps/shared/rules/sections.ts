@@ -1,3 +1,5 @@
+import { LIMITS } from './limits';
+
 export const SECTIONS = ['nearby', 'recent', 'area', 'all'] as const;
 export type Section = (typeof SECTIONS)[number];
 
@@ -33,4 +35,23 @@ export function sectionMaxAgeMs(
   postedWithin: PostedWithin,
 ): number {
   return POSTED_WITHIN_MS[section === 'recent' ? '24h' : postedWithin];
+}
+
+/** The one test behind both the Nearby section and the emphasis on a label. */
+export function isNearby(metres: number): boolean {
+  return metres <= NEARBY_METRES;
+}
+
+export function smallestSectionHolding(
+  metres: number,
+): Exclude<Section, 'recent'> {
+  if (isNearby(metres)) return 'nearby';
+  return metres <= AREA_METRES ? 'area' : 'all';
+}
+
+/** Null when even the greatest radius falls short. */
+export function smallestRadiusHolding(metres: number): number | null {
+  const { min, max } = LIMITS.radiusKm;
+  const radiusKm = Math.max(min, Math.ceil(metres / 1000));
+  return radiusKm <= max ? radiusKm : null;
 }

@@ -1,0 +1,155 @@
+import { faBinoculars } from '@fortawesome/free-solid-svg-icons/faBinoculars';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Notice } from '@item-sharing/shared/components';
+import {
+  SpokenWords,
+  useDistanceWording,
+} from '@item-sharing/shared/components/distance';
+import { useOrigin } from '@item-sharing/shared/contexts/LocationContext';
+import {
+  AREA_METRES,
+  distanceMetres,
+  isRough,
+  publicPointOf,
+  smallestRadiusHolding,
+  smallestSectionHolding,
+  type Origin,
+} from '@item-sharing/shared/rules';
+import type { FeedLead } from '@item-sharing/shared/services';
+import type { Browsing } from './useBrowsing';
+import type { Feed } from './useFeed';
+
+interface Props {
+  feed: Feed;
+  browsing: Browsing;
+  onOpenFilters: () => void;
+}
+
+/** An empty section leads somewhere: to the nearest match, else to fewer filters, else to posting. */
+export function EmptyFeed({
+  feed,
+  browsing,
+  onOpenFilters,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const origin = useOrigin();
+  if (feed.lead && origin) {
+    return (
+      <Lead
+        lead={feed.lead}
+        origin={origin}
+        browsing={browsing}
+        onRefresh={() => void feed.refresh()}
+      />
+    );
+  }
+
+  const { section, categories, postedWithin, q } = browsing.filters;
+  if (categories.length > 0 || postedWithin !== 'any' || q !== '') {
+    const clear = (): void => {
+      browsing.resetFilters();
+      browsing.setTyped('');
+    };
+    return (
+      <NothingHere detail={t('discover.empty.noMatch')}>
+        <ActionButton label={t('discover.empty.clear')} onPress={clear} />
+      </NothingHere>
+    );
+  }
+  return (
+    <NothingHere detail={t('discover.empty.beFirst')}>
+      {section !== 'all' && (
+        <ActionButton
+          kind="outlined"
+          label={t('discover.empty.widen')}
+          onPress={onOpenFilters}
+        />
+      )}
+    </NothingHere>
+  );
+}
+
+interface LeadProps {
+  lead: FeedLead;
+  origin: Origin;
+  browsing: Browsing;
+  onRefresh: () => void;
+}
+
+function Lead({ lead, origin, browsing, onRefresh }: LeadProps): ReactElement {
+  const { t } = useTranslation();
+  const wording = useDistanceWording();
+  const metres = distanceMetres(origin, publicPointOf(lead.item));
+  const { text, spoken } = wording.distance(metres, isRough(origin));
+  const isOld = browsing.section === 'recent' && !lead.suitsRecent;
+  const sentence = isOld
+    ? 'discover.empty.nothingNew'
+    : 'discover.empty.nearest';
+
+  const wayThere = (): { label: string; onPress: () => void } => {
+    const km = lead.suitsRecent ? smallestRadiusHolding(metres) : null;
+    const section = smallestSectionHolding(metres);
+    // The viewer may have walked up to the item since the list was made.
+    const isInReach =
+      km === null
+        ? section === browsing.section
+        : km <= browsing.radius.settledKm;
+    if (isInReach) return { label: t('discover.refresh'), onPress: onRefresh };
+    if (km !== null)
+      return {
+        label: t('discover.empty.widenTo', { km }),
+        onPress: () => browsing.radius.set(km),
+      };
+    const labels = {
+      nearby: t('discover.empty.showNearby'),
+      area: t('discover.empty.widenTo', { km: AREA_METRES / 1000 }),
+      all: t('discover.empty.widenToAll'),
+    };
+    return {
+      label: labels[section],
+      onPress: () => browsing.change({ section }),
+    };
+  };
+
+  return (
+    <NothingHere
+      detail={
+        <SpokenWords
+          text={t(sentence, { distance: text })}
+          spoken={t(sentence, { distance: spoken })}
+          tone="muted"
+          centred
+        />
+      }
+    >
+      <ActionButton {...wayThere()} />
+    </NothingHere>
+  );
+}
+
+function NothingHere({
+  detail,
+  children,
+}: {
+  detail: string | ReactElement;
+  children: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Notice
+      icon={faBinoculars}
+      title={t('discover.empty.title')}
+      detail={detail}
+    >
+      {children}
+      <ActionButton
+        kind="outlined"
+        label={t('common.postItem')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Post' })}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,96 @@
+import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
+import { faGrip } from '@fortawesome/free-solid-svg-icons/faGrip';
+import { faList } from '@fortawesome/free-solid-svg-icons/faList';
+import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArrow';
+import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import {
+  Icon,
+  IconButton,
+  Tappable,
+  Words,
+} from '@item-sharing/shared/components';
+import { SIZE, SPACE } from '@item-sharing/shared/constants';
+import type { Browsing } from './useBrowsing';
+import { useOriginSummary } from './useOriginSummary';
+
+const LAYOUT_ICONS = { grid: faGrip, list: faList };
+
+interface Props {
+  browsing: Browsing;
+  onChangeOrigin: () => void;
+  onRefresh: () => void;
+}
+
+/** Discover's headline says where it measures from. */
+export function OriginBar({
+  browsing,
+  onChangeOrigin,
+  onRefresh,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { name, caveat, isDevice } = useOriginSummary();
+  const layout = browsing.layout === 'grid' ? 'list' : 'grid';
+  return (
+    <View style={styles.bar}>
+      <Tappable
+        accessibilityHint={t('location.changeHint')}
+        onPress={onChangeOrigin}
+        style={styles.origin}
+      >
+        <Icon
+          icon={isDevice ? faLocationArrow : faLocationDot}
+          size={18}
+          tone="primary"
+        />
+        <View style={styles.words}>
+          <View style={styles.headline}>
+            <Words
+              size="section"
+              role="none"
+              numberOfLines={1}
+              style={styles.words}
+            >
+              {name ?? t('location.unknown')}
+            </Words>
+            <Icon icon={faChevronDown} size={12} tone="muted" />
+          </View>
+          {caveat && (
+            <Words size="fine" tone="muted" numberOfLines={1}>
+              {caveat}
+            </Words>
+          )}
+        </View>
+      </Tappable>
+      {/* A browser has no pull to refresh. */}
+      {Platform.OS === 'web' && (
+        <IconButton
+          icon={faRotateRight}
+          label={t('discover.refresh')}
+          onPress={onRefresh}
+        />
+      )}
+      <IconButton
+        icon={LAYOUT_ICONS[layout]}
+        label={t(`discover.showAs.${layout}`)}
+        onPress={() => browsing.change({ layout })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center' },
+  origin: {
+    flex: 1,
+    minHeight: SIZE.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.tight,
+  },
+  headline: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  words: { flexShrink: 1 },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ChipChoice, Words } from '@item-sharing/shared/components';
+import { FEED_SORTS, POSTED_WITHIN } from '@item-sharing/shared/rules';
+import { CategoryChips } from '../CategoryChips';
+import type { Browsing } from '../useBrowsing';
+import { OriginPicker } from './OriginPicker';
+import { RadiusField } from './RadiusField';
+import { Sheet } from './Sheet';
+
+interface Props {
+  browsing: Browsing;
+  onClose: () => void;
+}
+
+/** Each change applies at once, so closing the sheet in any way loses nothing. */
+export function FiltersSheet({ browsing, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const reset = {
+    label: t('discover.filters.reset'),
+    onPress: browsing.resetFilters,
+  };
+  return (
+    <Sheet title={t('discover.filters.title')} action={reset} onClose={onClose}>
+      <OriginPicker />
+      <RadiusField radius={browsing.radius} />
+      <View>
+        <Words strong>{t('discover.filters.categories')}</Words>
+        <CategoryChips browsing={browsing} wrap />
+      </View>
+      <ChipChoice
+        label={t('discover.filters.postedWithin')}
+        choices={POSTED_WITHIN.map(value => ({
+          value,
+          label: t(`discover.filters.periods.${value}`),
+        }))}
+        value={browsing.postedWithin}
+        onChange={postedWithin => browsing.change({ postedWithin })}
+      />
+      <ChipChoice
+        label={t('discover.filters.sort')}
+        choices={FEED_SORTS.map(value => ({
+          value,
+          label: t(`discover.filters.sorts.${value}`),
+        }))}
+        value={browsing.sort}
+        onChange={sort => browsing.change({ sort })}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OriginPicker } from './OriginPicker';
+import { Sheet } from './Sheet';
+
+export function OriginSheet({
+  onClose,
+}: {
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('location.measureFrom')} onClose={onClose}>
+      <OriginPicker onChosen={onClose} />
+    </Sheet>
+  );
+}

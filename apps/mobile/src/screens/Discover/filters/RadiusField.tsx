@@ -1,0 +1,69 @@
+import { faMinus } from '@fortawesome/free-solid-svg-icons/faMinus';
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, Words } from '@item-sharing/shared/components';
+import { useDistanceWording } from '@item-sharing/shared/components/distance';
+import { useWording } from '@item-sharing/shared/hooks';
+import { LIMITS } from '@item-sharing/shared/rules';
+import type { Radius } from '../useRadius';
+import { StepSlider } from './StepSlider';
+
+const { min, max } = LIMITS.radiusKm;
+
+export function RadiusField({ radius }: { radius: Radius }): ReactElement {
+  const { t } = useTranslation();
+  const { failure } = useWording();
+  const wording = useDistanceWording();
+  const km = Math.round(radius.km);
+  const set = (wanted: number): void =>
+    radius.set(Math.min(max, Math.max(min, wanted)));
+  return (
+    <View>
+      <View aria-hidden style={styles.heading}>
+        <Words strong>{t('discover.filters.radius')}</Words>
+        <Words strong tone="primary">
+          {t('discover.filters.radiusValue', { km })}
+        </Words>
+      </View>
+      <View style={styles.controls}>
+        <IconButton
+          icon={faMinus}
+          tone="primary"
+          label={t('discover.filters.narrower')}
+          onPress={() => set(km - 1)}
+        />
+        <StepSlider
+          label={t('discover.filters.radius')}
+          value={km}
+          spokenValue={wording.distance(km * 1000).spoken}
+          min={min}
+          max={max}
+          onChange={set}
+        />
+        <IconButton
+          icon={faPlus}
+          tone="primary"
+          label={t('discover.filters.wider')}
+          onPress={() => set(km + 1)}
+        />
+      </View>
+      <Words size="small" tone="muted">
+        {t('discover.filters.radiusHint')}
+      </Words>
+      {radius.saveError && (
+        <Words size="small" tone="error" role="alert">
+          {t('discover.filters.radiusUnsaved', {
+            reason: failure(radius.saveError),
+          })}
+        </Words>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', justifyContent: 'space-between' },
+  controls: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,142 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  ActionButton,
+  Words,
+  type ActionButtonProps,
+} from '@item-sharing/shared/components';
+import { CORNER, SIZE, SPACE } from '@item-sharing/shared/constants';
+import { usePalette } from '@item-sharing/shared/contexts';
+
+const HEIGHTS = ['92%'];
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  // Hidden from screen readers, as the library labels it in English. They have the Done button.
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        accessible={false}
+        accessibilityRole="none"
+      />
+    </View>
+  );
+}
+
+function Grip(): ReactElement {
+  const colors = usePalette();
+  return (
+    <View style={[styles.grip, { backgroundColor: colors.inputBorder }]} />
+  );
+}
+
+interface Props {
+  title: string;
+  action?: ActionButtonProps;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * Open for as long as it is rendered. The Modal around the sheet keeps focus and screen
+ * readers inside it, and closes it on Escape or Android's Back.
+ */
+export function Sheet({
+  title,
+  action,
+  onClose,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const colors = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.window}>
+        <BottomSheet
+          snapPoints={HEIGHTS}
+          topInset={insets.top}
+          enableDynamicSizing={false}
+          enablePanDownToClose
+          // Only the grip drags the sheet, so that the slider keeps its own gesture.
+          enableContentPanningGesture={false}
+          keyboardBehavior="extend"
+          onClose={onClose}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          backdropComponent={Backdrop}
+          backgroundComponent={null}
+          handleComponent={Grip}
+          containerStyle={styles.column}
+          style={[styles.sheet, { backgroundColor: colors.raised }]}
+        >
+          <View style={[styles.heading, { borderColor: colors.divider }]}>
+            <Words size="section" style={styles.title}>
+              {title}
+            </Words>
+            {action && <ActionButton kind="plain" {...action} />}
+            <ActionButton
+              kind="plain"
+              label={t('common.done')}
+              onPress={onClose}
+            />
+          </View>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              style={[
+                styles.content,
+                { paddingBottom: insets.bottom + SPACE.section },
+              ]}
+            >
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1 },
+  column: { maxWidth: SIZE.column, marginHorizontal: 'auto' },
+  sheet: {
+    borderTopLeftRadius: CORNER.frosted,
+    borderTopRightRadius: CORNER.frosted,
+  },
+  grip: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    marginTop: SPACE.tight,
+    marginBottom: SPACE.hair,
+    borderRadius: 3,
+  },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.gutter,
+    paddingRight: SPACE.hair,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  title: { flex: 1 },
+  content: { gap: SPACE.gutter, padding: SPACE.gutter },
+});

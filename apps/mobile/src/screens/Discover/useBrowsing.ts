@@ -1,0 +1,88 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useSession } from '@item-sharing/shared/contexts';
+import { useDebounced } from '@item-sharing/shared/hooks';
+import { CATEGORIES, type Category } from '@item-sharing/shared/rules';
+import {
+  readJson,
+  writeJson,
+  type FeedFilters,
+} from '@item-sharing/shared/services';
+import { useRadius, type Radius } from './useRadius';
+
+const CHOICES_KEY = 'discover';
+
+/** Kept on the device, so that an offline start opens on the list that was cached last. */
+interface Choices extends Omit<FeedFilters, 'q' | 'radiusKm'> {
+  layout: 'grid' | 'list';
+}
+
+const UNFILTERED = {
+  categories: [],
+  postedWithin: 'any',
+  sort: 'distance',
+} satisfies Partial<Choices>;
+const FIRST_CHOICES: Choices = {
+  ...UNFILTERED,
+  section: 'nearby',
+  layout: 'grid',
+};
+
+/** What the viewer has asked Discover to show. */
+export interface Browsing extends Choices {
+  typed: string;
+  radius: Radius;
+  filters: FeedFilters;
+  activeFilterCount: number;
+  change: (changes: Partial<Choices>) => void;
+  setTyped: (typed: string) => void;
+  toggleCategory: (category: Category) => void;
+  resetFilters: () => void;
+}
+
+/** Null until the last visit's choices have been read. */
+export function useBrowsing(): Browsing | null {
+  const { store } = useSession();
+  const radius = useRadius();
+  const [choices, setChoices] = useState<Choices | null>(null);
+  const [typed, setTyped] = useState('');
+  const q = useDebounced(typed.trim());
+
+  useEffect(() => {
+    void readJson<Choices>(store, CHOICES_KEY).then(saved =>
+      setChoices({ ...FIRST_CHOICES, ...saved }),
+    );
+  }, [store]);
+  useEffect(() => {
+    if (choices) void writeJson(store, CHOICES_KEY, choices);
+  }, [store, choices]);
+
+  const { section, categories, postedWithin, sort } = choices ?? FIRST_CHOICES;
+  const radiusKm = section === 'recent' ? radius.settledKm : undefined;
+  const filters = useMemo(
+    () => ({ section, categories, postedWithin, sort, q, radiusKm }),
+    [section, categories, postedWithin, sort, q, radiusKm],
+  );
+
+  if (!choices) return null;
+  const change = (changes: Partial<Choices>): void =>
+    setChoices({ ...choices, ...changes });
+  return {
+    ...choices,
+    typed,
+    radius,
+    filters,
+    activeFilterCount:
+      categories.length +
+      Number(postedWithin !== UNFILTERED.postedWithin) +
+      Number(sort !== UNFILTERED.sort),
+    change,
+    setTyped,
+    toggleCategory: toggled =>
+      change({
+        categories: CATEGORIES.filter(
+          category => categories.includes(category) !== (category === toggled),
+        ),
+      }),
+    resetFilters: () => change(UNFILTERED),
+  };
+}

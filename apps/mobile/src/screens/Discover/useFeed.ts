@@ -1,0 +1,147 @@
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  useInfiniteQuery,
+  useQueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  type RefObject,
+} from 'react';
+import { QUERY_ROOT } from '@item-sharing/shared/constants';
+import { useSession } from '@item-sharing/shared/contexts';
+import {
+  useLocationState,
+  useOriginFact,
+  useOriginReader,
+} from '@item-sharing/shared/contexts/LocationContext';
+import {
+  listFollows,
+  nearestFirst,
+  type Origin,
+} from '@item-sharing/shared/rules';
+import type { ItemSummary } from '@item-sharing/shared/schemas';
+import {
+  fetchFeedPage,
+  type FeedFilters,
+  type FeedLead,
+  type FeedPage,
+  type FeedPosition,
+} from '@item-sharing/shared/services';
+import type { ListSource } from '../../components/PagedList';
+
+export interface Feed {
+  query: ListSource<ItemSummary>;
+  /** Where the list was made from. Undefined until there is one. */
+  listedFrom: Origin | null | undefined;
+  lead: FeedLead | null;
+  /** Set by the list while it is scrolled, when nothing may reorder it unasked. */
+  isReading: RefObject<boolean>;
+  /** Makes the list again, from where the viewer is now. */
+  refresh: () => Promise<void>;
+}
+
+const nextPosition = ({ origin, nextCursor }: FeedPage): FeedPosition | null =>
+  nextCursor === null ? null : { origin, cursor: nextCursor };
+
+/**
+ * The cache key leaves the position out, and each page records its own. So a step makes
+ * no request, and an offline start finds the last list wherever the phone has been since.
+ */
+export function useFeed(filters: FeedFilters, enabled: boolean): Feed {
+  const session = useSession();
+  const cache = useQueryClient();
+  const readOrigin = useOriginReader();
+  const isReading = useRef(false);
+  const queryKey = useMemo(() => [QUERY_ROOT.feed, filters], [filters]);
+
+  const pagesFrom = useCallback(
+    (origin: () => Origin | null) => ({
+      queryKey,
+      queryFn: ({ pageParam }: { pageParam: FeedPosition | null }) =>
+        fetchFeedPage(session, filters, pageParam ?? { origin: origin() }),
+      initialPageParam: null as FeedPosition | null,
+      getNextPageParam: nextPosition,
+      // Searches are not kept, or they would crowd the sections out of the offline cache.
+      ...(filters.q !== '' && { gcTime: 0 }),
+    }),
+    [session, filters, queryKey],
+  );
+
+  const query = useInfiniteQuery({
+    ...pagesFrom(() => {
+      const shown =
+        cache.getQueryData<InfiniteData<FeedPage>>(queryKey)?.pages[0];
+      return isReading.current && shown ? shown.origin : readOrigin();
+    }),
+    enabled,
+    staleTime: Infinity,
+    refetchOnWindowFocus: () => !isReading.current && 'always',
+  });
+
+  const loadFirstPage = useCallback(async () => {
+    if (enabled)
+      await cache.prefetchInfiniteQuery({
+        ...pagesFrom(readOrigin),
+        pages: 1,
+        staleTime: 0,
+      });
+  }, [cache, enabled, pagesFrom, readOrigin]);
+  const refresh = async (): Promise<void> => {
+    await cache.cancelQueries({ queryKey, exact: true });
+    await loadFirstPage();
+  };
+
+  useEffect(() => {
+    isReading.current = false;
+  }, [filters]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isReading.current) void loadFirstPage();
+    }, [loadFirstPage]),
+  );
+
+  const { data: { pages } = {}, isRefetchError } = query;
+  const listedFrom = pages?.[0]?.origin;
+  useFollowing(listedFrom, isReading, refresh);
+
+  const items = useMemo(() => {
+    const rows = pages?.flatMap(page => page.data);
+    // With the server out of reach, the cached rows at least follow the order of their labels.
+    const origin =
+      isRefetchError && filters.sort === 'distance' && readOrigin();
+    return rows && origin ? nearestFirst(rows, origin) : rows;
+  }, [pages, isRefetchError, filters.sort, readOrigin]);
+
+  return {
+    query: { ...query, data: items },
+    listedFrom,
+    lead: pages?.[0]?.lead ?? null,
+    isReading,
+    refresh,
+  };
+}
+
+/** Makes the list again when the viewer's origin jumps. A walk leaves it alone. */
+function useFollowing(
+  listedFrom: Feed['listedFrom'],
+  isReading: Feed['isReading'],
+  refresh: Feed['refresh'],
+): void {
+  const place = useLocationState(state => state.place);
+  const follows = useOriginFact(origin =>
+    listedFrom === undefined ? 'never' : listFollows(listedFrom, origin),
+  );
+  const follow = useEffectEvent(refresh);
+  useEffect(() => {
+    if (
+      follows === 'always' ||
+      (follows === 'unlessReading' && !isReading.current)
+    )
+      void follow();
+  }, [follows, listedFrom, place, isReading]);
+}

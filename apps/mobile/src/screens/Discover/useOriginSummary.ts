@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { useDistanceWording } from '@item-sharing/shared/components/distance';
+import {
+  useLocationState,
+  useOriginFact,
+} from '@item-sharing/shared/contexts/LocationContext';
+import { isRough } from '@item-sharing/shared/rules';
+
+interface OriginSummary {
+  /** "From your position" or "From Lyon". Null with nothing to measure from. */
+  name: string | null;
+  /** Why distances may be off: a saved point, or a rough fix. */
+  caveat?: string;
+  isDevice: boolean;
+}
+
+export function useOriginSummary(): OriginSummary {
+  const { t } = useTranslation();
+  const wording = useDistanceWording();
+  const status = useLocationState(state => state.status);
+  const name = useOriginFact(origin => origin && wording.origin(origin));
+  const source = useOriginFact(origin => origin && origin.source);
+  const rough = useOriginFact(origin => origin !== null && isRough(origin));
+
+  if (source === 'device')
+    return {
+      name,
+      isDevice: true,
+      caveat: rough ? t('location.rough') : undefined,
+    };
+  const isSaved = source === 'lastFix' || source === 'home';
+  return {
+    name,
+    isDevice: false,
+    caveat:
+      isSaved && status !== 'live' ? t(`location.status.${status}`) : undefined,
+  };
+}

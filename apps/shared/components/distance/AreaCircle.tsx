@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Line } from 'react-native-svg';
+import { SPACE } from '../../constants';
+import { usePalette } from '../../contexts';
+import { FUZZ_METRES } from '../../rules';
+import { Words } from '../Words';
+import { HiddenSpot } from './HiddenSpot';
+
+const SIDE = 84;
+const MIDDLE = SIDE / 2;
+
+/** The circle that others see in place of an address, and why. */
+export function AreaCircle({
+  areaLabel,
+}: {
+  areaLabel?: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { secondary } = usePalette();
+  return (
+    <View style={styles.row}>
+      <View aria-hidden>
+        <Svg width={SIDE} height={SIDE}>
+          <HiddenSpot x={MIDDLE} y={MIDDLE} radius={MIDDLE - 1} />
+          <Line
+            x1={MIDDLE}
+            y1={MIDDLE}
+            x2={SIDE - 1}
+            y2={MIDDLE}
+            stroke={secondary}
+            strokeWidth={1.5}
+            strokeDasharray="3 3"
+          />
+          <Circle cx={MIDDLE} cy={MIDDLE} r={2.5} fill={secondary} />
+        </Svg>
+        <Words
+          size="fine"
+          strong
+          centred
+          allowFontScaling={false}
+          style={styles.radius}
+        >
+          {`${FUZZ_METRES.max}\u00a0m`}
+        </Words>
+      </View>
+      <View style={styles.text}>
+        {areaLabel ? (
+          <Words strong>{t('distance.near', { area: areaLabel })}</Words>
+        ) : null}
+        <Words size="small" tone="muted">
+          {t('distance.whyApproximate', { radius: FUZZ_METRES.max })}
+        </Words>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gutter },
+  radius: { position: 'absolute', top: MIDDLE - 20, left: SIDE / 3, right: 0 },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,173 @@
+import { faBicycle } from '@fortawesome/free-solid-svg-icons/faBicycle';
+import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import { faCrosshairs } from '@fortawesome/free-solid-svg-icons/faCrosshairs';
+import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
+import { faPersonWalking } from '@fortawesome/free-solid-svg-icons/faPersonWalking';
+import { faRulerHorizontal } from '@fortawesome/free-solid-svg-icons/faRulerHorizontal';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CORNER, SPACE } from '../../constants';
+import { useAccount, usePalette } from '../../contexts';
+import { useOrigin } from '../../contexts/LocationContext';
+import {
+  FUZZ_METRES,
+  isRough,
+  publicPointOf,
+  sectionReachMetres,
+  tripTo,
+  type TravelTime,
+} from '../../rules';
+import type { ItemSummary } from '../../schemas';
+import { FrostedCard } from '../FrostedCard';
+import { Icon, type IconDefinition } from '../Icon';
+import { Words } from '../Words';
+import { AreaCircle } from './AreaCircle';
+import { DistanceLabel } from './DistanceLabel';
+import { SpokenWords } from './SpokenWords';
+import { TripSketch } from './TripSketch';
+import { useDistanceWording } from './useDistanceWording';
+
+const MODE_ICONS = { foot: faPersonWalking, bicycle: faBicycle };
+
+/** Answers "Can I go and get it?" for someone else's item. */
+export function DistanceCard({
+  item,
+}: {
+  item: ItemSummary;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const wording = useDistanceWording();
+  const { radiusKm } = useAccount();
+  const origin = useOrigin();
+
+  if (item.title === '') return null;
+  if (!origin) {
+    return (
+      <FrostedCard role="group" aria-label={t('distance.title')}>
+        <AreaCircle areaLabel={item.areaLabel} />
+        <Fact icon={faCircleInfo}>
+          <Words size="small">{t('distance.needsOrigin')}</Words>
+        </Fact>
+      </FrostedCard>
+    );
+  }
+
+  const trip = tripTo(publicPointOf(item), origin);
+  return (
+    <FrostedCard role="group" aria-label={t('distance.title')}>
+      <View>
+        <View style={styles.headline}>
+          <DistanceLabel item={item} large />
+          <Words size="row" strong style={styles.direction}>
+            {t(`distance.directions.${trip.direction ?? 'around'}`)}
+          </Words>
+        </View>
+        <View style={styles.ends}>
+          <Words size="small" tone="muted">
+            {wording.origin(origin)}
+          </Words>
+          <Words size="small" tone="muted" aria-hidden>
+            ·
+          </Words>
+          <Words size="small" tone="muted">
+            {t('distance.near', { area: item.areaLabel })}
+          </Words>
+        </View>
+      </View>
+      <TripSketch trip={trip} origin={origin} category={item.category} />
+      {trip.times.length > 0 && <TravelTimes times={trip.times} />}
+      <Fact icon={faRulerHorizontal}>
+        <SpokenWords {...wording.range(trip.range)} strong />
+      </Fact>
+      {trip.metres > sectionReachMetres('recent', radiusKm) && (
+        <Fact icon={faCircleInfo}>
+          <Words>{t('distance.beyondRadius', { radius: radiusKm })}</Words>
+        </Fact>
+      )}
+      {isRough(origin) && (
+        <Fact icon={faCrosshairs}>
+          <Words>{t('distance.roughPosition')}</Words>
+        </Fact>
+      )}
+      <Fact icon={faLock}>
+        <Words size="small" tone="muted">
+          {t('distance.whyApproximate', { radius: FUZZ_METRES.max })}
+        </Words>
+      </Fact>
+    </FrostedCard>
+  );
+}
+
+function TravelTimes({ times }: { times: TravelTime[] }): ReactElement {
+  const { t } = useTranslation();
+  const colors = usePalette();
+  return (
+    <View style={styles.estimates}>
+      <View style={styles.times}>
+        {times.map(({ mode, minutes }) => (
+          <View
+            key={mode}
+            accessible
+            style={[styles.time, { borderColor: colors.divider }]}
+          >
+            <Icon icon={MODE_ICONS[mode]} size={22} tone="primary" />
+            <View style={styles.grow}>
+              <SpokenWords
+                text={t('distance.minutes', { minutes })}
+                spoken={t('distance.minutesSpoken', { minutes })}
+                size="row"
+                strong
+              />
+              <Words size="fine" tone="muted">
+                {t(`distance.modes.${mode}`)}
+              </Words>
+            </View>
+          </View>
+        ))}
+      </View>
+      <Words size="fine" tone="muted">
+        {t('distance.estimate')}
+      </Words>
+    </View>
+  );
+}
+
+function Fact({
+  icon,
+  children,
+}: {
+  icon: IconDefinition;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View style={styles.fact}>
+      <Icon icon={icon} tone="muted" />
+      <View style={styles.grow}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: SPACE.tight,
+  },
+  direction: { paddingBottom: 2 },
+  ends: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.hair },
+  estimates: { gap: SPACE.hair },
+  times: { flexDirection: 'row', gap: SPACE.tight },
+  time: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.tight,
+    padding: SPACE.tight,
+    borderWidth: 1,
+    borderRadius: CORNER.card,
+  },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,146 @@
+import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import { faPersonWalking } from '@fortawesome/free-solid-svg-icons/faPersonWalking';
+import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CORNER, SPACE } from '../../constants';
+import { useAccount, usePalette } from '../../contexts';
+import { useOriginFact } from '../../contexts/LocationContext';
+import type { Phrase } from '../../locales/distance-wording';
+import {
+  distanceMetres,
+  isNearby,
+  isRough,
+  publicPointOf,
+  shownMetres,
+  type GeoPoint,
+} from '../../rules';
+import type { ItemSummary } from '../../schemas';
+import { Icon, type IconDefinition } from '../Icon';
+import type { Tone } from '../Words';
+import { SpokenWords } from './SpokenWords';
+import { useDistanceWording } from './useDistanceWording';
+
+interface Props {
+  item: ItemSummary;
+  /** As the headline of the distance card. */
+  large?: boolean;
+}
+
+/** How far an item is, wherever one is shown. An item that is no longer available has no label. */
+export function DistanceLabel({ item, large }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const account = useAccount();
+  if (item.title === '') return null;
+  if (item.owner.id !== account.id)
+    return <LiveDistance item={item} large={large} />;
+  const text = t('distance.own');
+  return (
+    <Tag
+      icon={faUser}
+      tone="secondary"
+      text={text}
+      spoken={text}
+      large={large}
+    />
+  );
+}
+
+function LiveDistance({ item, large }: Props): ReactElement {
+  const { t } = useTranslation();
+  const wording = useDistanceWording();
+  const metresFrom = (origin: GeoPoint): number =>
+    distanceMetres(origin, publicPointOf(item));
+  const metres = useOriginFact(
+    origin => origin && shownMetres(metresFrom(origin)),
+  );
+  const near = useOriginFact(
+    origin => origin !== null && isNearby(metresFrom(origin)),
+  );
+  const rough = useOriginFact(origin => origin !== null && isRough(origin));
+
+  if (metres === null) {
+    const text = t('distance.near', { area: item.areaLabel });
+    return (
+      <Tag
+        icon={faLocationDot}
+        tone="muted"
+        text={text}
+        spoken={text}
+        large={large}
+      />
+    );
+  }
+  const { text, spoken } = wording.distance(metres, rough);
+  return (
+    <Tag
+      icon={near ? faPersonWalking : faLocationDot}
+      tone={near ? 'success' : 'text'}
+      text={text}
+      spoken={near ? t('distance.nearby', { distance: spoken }) : spoken}
+      standsOut={near}
+      large={large}
+    />
+  );
+}
+
+interface TagProps extends Phrase {
+  icon: IconDefinition;
+  tone: Tone;
+  standsOut?: boolean;
+  large?: boolean;
+}
+
+function Tag({
+  icon,
+  tone,
+  standsOut,
+  large,
+  ...phrase
+}: TagProps): ReactElement {
+  const colors = usePalette();
+  const pill = standsOut &&
+    !large && [
+      styles.pill,
+      { backgroundColor: colors.successWash, borderColor: colors.success },
+    ];
+  return (
+    <View style={[styles.tag, large && styles.large, pill]}>
+      <Icon
+        icon={icon}
+        size={large ? 22 : 12}
+        tone={tone === 'text' ? 'muted' : tone}
+      />
+      <SpokenWords
+        {...phrase}
+        size={large ? 'title' : 'small'}
+        tone={tone}
+        strong={standsOut && !large}
+        numberOfLines={1}
+        style={styles.words}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    minHeight: 22,
+    maxWidth: '100%',
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: SPACE.hair,
+  },
+  large: { gap: SPACE.tight },
+  pill: {
+    paddingLeft: 6,
+    paddingRight: SPACE.tight,
+    borderWidth: 1,
+    borderRadius: CORNER.card,
+  },
+  // Figures of equal width keep a label still as it counts down.
+  words: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,227 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, G, Line, Path } from 'react-native-svg';
+import { CATEGORY_ICONS, CORNER, SPACE } from '../../constants';
+import { useLanguage, usePalette } from '../../contexts';
+import {
+  formatDistance,
+  type Category,
+  type Origin,
+  type Trip,
+} from '../../rules';
+import { Icon } from '../Icon';
+import { Words } from '../Words';
+import { HiddenSpot } from './HiddenSpot';
+import { layOutSketch, type Disc } from './sketch-layout';
+
+const HEIGHT = 210;
+const EMBLEM = 26;
+const CAPTION = { width: 112, height: 16, offset: 20 };
+
+interface Props {
+  trip: Trip;
+  origin: Origin;
+  category: Category;
+}
+
+/** The viewer, the direction and the item's circle, to scale. The card's text says the same. */
+export function TripSketch(props: Props): ReactElement {
+  const colors = usePalette();
+  const [width, setWidth] = useState(0);
+  return (
+    <View
+      aria-hidden
+      testID="trip-sketch"
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      style={[styles.sheet, { backgroundColor: colors.primaryWash }]}
+    >
+      {width > 0 && <Drawing {...props} width={width} />}
+    </View>
+  );
+}
+
+function Drawing({
+  trip,
+  origin,
+  category,
+  width,
+}: Props & { width: number }): ReactElement {
+  const { t } = useTranslation();
+  const colors = usePalette();
+  const language = useLanguage();
+  const { viewer, spot, ring } = layOutSketch(trip, origin.accuracy, {
+    width,
+    height: HEIGHT,
+  });
+  const rings = Array.from(
+    { length: Math.ceil(Math.hypot(width, HEIGHT) / ring.points) },
+    (_, index) => index + 1,
+  );
+  const captionSide = spot.y > viewer.y ? -1 : 1;
+  const caption = {
+    left: viewer.x - CAPTION.width / 2,
+    top: viewer.y + captionSide * CAPTION.offset - CAPTION.height / 2,
+  };
+
+  return (
+    <>
+      <Svg width={width} height={HEIGHT}>
+        <G fill="none" stroke={colors.primary}>
+          {rings.map(step => (
+            <Circle
+              key={step}
+              cx={viewer.x}
+              cy={viewer.y}
+              r={step * ring.points}
+              strokeOpacity={0.08 + 0.2 / step}
+            />
+          ))}
+        </G>
+        <Circle
+          cx={viewer.x}
+          cy={viewer.y}
+          r={viewer.radius}
+          fill={colors.primary}
+          fillOpacity={0.14}
+        />
+        <HiddenSpot {...spot} />
+        {trip.direction && (
+          <Arrow from={viewer} to={spot} bearing={trip.bearing} />
+        )}
+        <Circle
+          cx={viewer.x}
+          cy={viewer.y}
+          r={7}
+          fill={colors.primary}
+          stroke={colors.onScrim}
+          strokeWidth={2.5}
+        />
+      </Svg>
+      <Emblem spot={spot} viewer={viewer} category={category} />
+      <Words
+        size="fine"
+        strong
+        centred
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={[styles.caption, caption]}
+      >
+        {origin.name ??
+          t(origin.source === 'home' ? 'location.home' : 'distance.you')}
+      </Words>
+      <View style={styles.north}>
+        <Svg width={10} height={13}>
+          <Path d="M5 0 10 13 5 10 0 13Z" fill={colors.muted} />
+        </Svg>
+        <Words size="fine" tone="muted" strong allowFontScaling={false}>
+          {t('distance.northMark')}
+        </Words>
+      </View>
+      {/* In the corner that the viewer leaves free. */}
+      <View
+        style={[
+          styles.scale,
+          viewer.x < spot.x === viewer.y > spot.y
+            ? styles.scaleRight
+            : styles.scaleLeft,
+        ]}
+      >
+        <Words size="fine" tone="muted" allowFontScaling={false}>
+          {formatDistance(ring.metres, language)}
+        </Words>
+        <View
+          style={[
+            styles.bar,
+            { width: ring.points, borderColor: colors.muted },
+          ]}
+        />
+      </View>
+    </>
+  );
+}
+
+/** Stops at the circle's edge, since the item could be anywhere inside. */
+function Arrow({
+  from,
+  to,
+  bearing,
+}: {
+  from: Disc;
+  to: Disc;
+  bearing: number;
+}): ReactElement | null {
+  const { primary } = usePalette();
+  const tip =
+    Math.hypot(to.x - from.x, to.y - from.y) -
+    Math.max(to.radius, EMBLEM / 2) -
+    4;
+  if (tip < 20) return null;
+  return (
+    <G
+      transform={`translate(${from.x} ${from.y}) rotate(${bearing})`}
+      stroke={primary}
+      strokeWidth={2.5}
+      strokeLinecap="round"
+    >
+      <Line y1={-tip} y2={-12} strokeDasharray="0.1 6" />
+      <Path
+        d={`M-5 ${6 - tip} 0 ${-tip} 5 ${6 - tip}`}
+        fill="none"
+        strokeLinejoin="round"
+      />
+    </G>
+  );
+}
+
+/** Names the circle. Where the circle is too small to hold it, the emblem stands in for it. */
+function Emblem({
+  spot,
+  viewer,
+  category,
+}: {
+  spot: Disc;
+  viewer: Disc;
+  category: Category;
+}): ReactElement | null {
+  const { secondary } = usePalette();
+  const hidesViewer =
+    Math.hypot(spot.x - viewer.x, spot.y - viewer.y) < EMBLEM * 0.75;
+  if (hidesViewer) return null;
+  const standsIn = spot.radius < EMBLEM / 2;
+  const place = { left: spot.x - EMBLEM / 2, top: spot.y - EMBLEM / 2 };
+  return (
+    <View
+      style={[styles.emblem, place, standsIn && { backgroundColor: secondary }]}
+    >
+      <Icon
+        icon={CATEGORY_ICONS[category]}
+        size={standsIn ? 14 : 16}
+        tone={standsIn ? 'onPrimary' : 'secondary'}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { height: HEIGHT, borderRadius: CORNER.card, overflow: 'hidden' },
+  caption: { position: 'absolute', width: CAPTION.width },
+  emblem: {
+    position: 'absolute',
+    width: EMBLEM,
+    height: EMBLEM,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: EMBLEM / 2,
+  },
+  north: {
+    position: 'absolute',
+    top: SPACE.gap,
+    right: SPACE.gap,
+    alignItems: 'center',
+  },
+  scale: { position: 'absolute', bottom: SPACE.tight },
+  scaleLeft: { left: SPACE.gap },
+  scaleRight: { right: SPACE.gap, alignItems: 'flex-end' },
+  bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0 },
+});

@@ -1,0 +1,5 @@
+export * from './AreaCircle';
+export * from './DistanceCard';
+export * from './DistanceLabel';
+export * from './SpokenWords';
+export * from './useDistanceWording';

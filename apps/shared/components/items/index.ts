@@ -1,0 +1,3 @@
+export * from './ItemRow';
+export * from './ItemTile';
+export * from './useAgeText';

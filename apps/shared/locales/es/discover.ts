@@ -1,0 +1,77 @@
+import type { discover as english } from '../en/discover';
+
+export const discover: typeof english = {
+  sections: {
+    nearby: 'Cerca',
+    recent: 'Reciente',
+    area: 'Zona',
+    all: 'Todo',
+  },
+  upTo: '≤ {{km}} km',
+  lastDay: '24 h',
+  anywhere: 'sin límite',
+  search: 'Buscar objetos',
+  clearSearch: 'Borrar la búsqueda',
+  showAs: {
+    grid: 'Ver en cuadrícula',
+    list: 'Ver en lista',
+  },
+  refresh: 'Actualizar',
+  moved: 'Te has movido. Actualizar',
+  needsPlace: {
+    title: '¿Dónde buscamos?',
+    detail: 'Comparte tu posición o elige un lugar para ver lo que hay cerca.',
+    browseAll: 'Ver todos los objetos',
+  },
+  empty: {
+    title: 'Aún no hay nada aquí',
+    nearest: 'El objeto más cercano está a {{distance}}.',
+    nothingNew:
+      'No hay novedades a tu alcance. El objeto más cercano está a {{distance}}.',
+    noMatch: 'Ningún objeto coincide, a ninguna distancia.',
+    beFirst: 'Anímate a regalar el primer objeto.',
+    widen: 'Ampliar el radio',
+    widenTo: 'Ampliar a {{km}} km',
+    widenToAll: 'Ampliar a todos los objetos',
+    showNearby: 'Ver lo que hay cerca',
+    clear: 'Borrar los filtros',
+  },
+  filters: {
+    title: 'Filtros',
+    active_one: 'Filtros, {{count, whole}} activo',
+    active_other: 'Filtros, {{count, whole}} activos',
+    reset: 'Restablecer',
+    radius: 'Radio',
+    radiusValue: '{{km}} km',
+    radiusHint:
+      'El radio se aplica a «Reciente». «Cerca» y «Zona» mantienen sus 2 y 10 km.',
+    radiusUnsaved: 'El radio se aplica, pero no se ha guardado. {{reason}}',
+    narrower: 'Reducir el radio',
+    wider: 'Aumentar el radio',
+    categories: 'Categorías',
+    postedWithin: 'Fecha de publicación',
+    periods: {
+      any: 'Cualquiera',
+      '24h': '24 horas',
+      '7d': '7 días',
+    },
+    sort: 'Ordenar por',
+    sorts: {
+      distance: 'Distancia',
+      newest: 'Más recientes',
+    },
+  },
+  age: {
+    now: 'ahora mismo',
+    minutes_one: 'hace {{count, whole}} min',
+    minutes_other: 'hace {{count, whole}} min',
+    hours_one: 'hace {{count, whole}} h',
+    hours_other: 'hace {{count, whole}} h',
+    days_one: 'hace {{count, whole}} día',
+    days_other: 'hace {{count, whole}} días',
+    months_one: 'hace {{count, whole}} mes',
+    months_other: 'hace {{count, whole}} meses',
+    years_one: 'hace {{count, whole}} año',
+    years_other: 'hace {{count, whole}} años',
+  },
+};

@@ -1,0 +1,91 @@
+import {
+  distanceMetres,
+  publicPointOf,
+  smallestRadiusHolding,
+  type Category,
+  type FeedSort,
+  type Origin,
+  type PostedWithin,
+  type Section,
+} from '../rules';
+import type { FeedQuery, ItemSummary, Page } from '../schemas';
+import type { Session } from './session.service';
+
+export interface FeedFilters {
+  section: Section;
+  categories: Category[];
+  postedWithin: PostedWithin;
+  sort: FeedSort;
+  q: string;
+  /** Only Recent has one. */
+  radiusKm?: number;
+}
+
+export interface FeedPosition {
+  origin: Origin | null;
+  cursor?: string;
+}
+
+/** The nearest match outside an empty section. */
+export interface FeedLead {
+  item: ItemSummary;
+  /** Whether a wider radius would bring it into Recent. */
+  suitsRecent: boolean;
+}
+
+export interface FeedPage extends Page<ItemSummary> {
+  /** What the page was chosen and ordered from. Later pages must use the same. */
+  origin: Origin | null;
+  lead: FeedLead | null;
+}
+
+async function findLead(
+  session: Session,
+  query: FeedQuery,
+  origin: Origin,
+): Promise<FeedLead | null> {
+  const nearest = async (
+    postedWithin?: PostedWithin,
+  ): Promise<ItemSummary | undefined> => {
+    const anywhere = {
+      ...query,
+      postedWithin,
+      section: 'all',
+      sort: 'distance',
+      limit: 1,
+    };
+    return (await session.page<ItemSummary>('/items', anywhere)).data[0];
+  };
+
+  const recent = query.section === 'recent' && (await nearest('24h'));
+  if (
+    recent &&
+    smallestRadiusHolding(distanceMetres(origin, publicPointOf(recent)))
+  ) {
+    return { item: recent, suitsRecent: true };
+  }
+  const item = await nearest(query.postedWithin);
+  return item ? { item, suitsRecent: false } : null;
+}
+
+export async function fetchFeedPage(
+  session: Session,
+  filters: FeedFilters,
+  { origin, cursor }: FeedPosition,
+): Promise<FeedPage> {
+  const query = {
+    ...filters,
+    categories: filters.categories.join(',') || undefined,
+    q: filters.q || undefined,
+    lat: origin?.lat,
+    lng: origin?.lng,
+  };
+  const page = await session.page<ItemSummary>('/items', { ...query, cursor });
+  const isDeadEnd =
+    !cursor && page.data.length === 0 && filters.section !== 'all';
+  return {
+    ...page,
+    origin,
+    lead: isDeadEnd && origin ? await findLead(session, query, origin) : null,
+  };
+}
