@@ -1,7 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
-import { precompress } from './plugins/precompress';
-import { worklets } from './plugins/worklets';
+import { precompress } from './plugins/precompress.ts';
+import { worklets } from './plugins/worklets.ts';
 
 const SUFFIXES = ['.tsx', '.ts', '.mjs', '.jsx', '.js'];
 const extensions = [
