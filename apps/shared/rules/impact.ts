@@ -24,7 +24,7 @@ export const CO2_GRAMS_PER = {
 
 export const GRAMS_PER_KG = 1000;
 
-export function gramsIn(kg: number): number {
+function gramsIn(kg: number): number {
   return Math.round(kg * GRAMS_PER_KG);
 }
 
@@ -80,9 +80,8 @@ export function impactByCategory(
 }
 
 export interface MonthOfGifts {
-  year: number;
-  /** From 0 for January, as in Date. */
-  month: number;
+  /** A day in the middle of the month. */
+  date: Date;
   count: number;
 }
 
@@ -103,10 +102,14 @@ export function giftsByMonth(
     Math.min(monthNumberOf(new Date(givenAt)), current),
   );
   return Array.from({ length: MONTHS_IN_YEAR }, (_, index) => {
-    const monthNumber = current - (MONTHS_IN_YEAR - 1) + index;
+    const date = new Date(
+      now.getFullYear(),
+      now.getMonth() - (MONTHS_IN_YEAR - 1) + index,
+      15,
+    );
+    const monthNumber = monthNumberOf(date);
     return {
-      year: Math.floor(monthNumber / MONTHS_IN_YEAR),
-      month: monthNumber % MONTHS_IN_YEAR,
+      date,
       count: given.filter(month => month === monthNumber).length,
     };
   });

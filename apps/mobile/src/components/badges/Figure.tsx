@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Words } from '@item-sharing/shared/components';
+
+interface Props {
+  amount: string;
+  caption: string;
+}
+
+/** A number over its caption, which a screen reader says as one phrase. Shares a row equally. */
+export function Figure({ amount, caption }: Props): ReactElement {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${amount} ${caption}`}
+      style={styles.figure}
+    >
+      <Words centred style={styles.amount}>
+        {amount}
+      </Words>
+      <Words size="small" tone="muted" centred>
+        {caption}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { flex: 1 },
+  amount: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
+});

@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Dialog, Words } from '@item-sharing/shared/components';
+import {
+  Emblem,
+  useBadgeTint,
+  useBadgeWording,
+} from '@item-sharing/shared/components/badges';
+import { CORNER, SPACE } from '@item-sharing/shared/constants';
+import { useAccount } from '@item-sharing/shared/contexts';
+import { useWording } from '@item-sharing/shared/hooks';
+import { badgeEarnedBetween, type Badge } from '@item-sharing/shared/rules';
+import type { ItemSummary, Person } from '@item-sharing/shared/schemas';
+import { useGive } from './useGive';
+
+interface Props {
+  item: ItemSummary;
+  recipient: Person;
+  onClose: () => void;
+}
+
+export function GiveDialog({ item, recipient, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { failure, nameOf } = useWording();
+  const give = useGive(item.id, recipient.id);
+  // Held from the opening, so that the promise does not change while the gift goes through.
+  const [givenCount] = useState(useAccount().givenCount);
+  const badge = badgeEarnedBetween(givenCount, givenCount + 1);
+  return (
+    <Dialog
+      title={t('badges.give.title')}
+      onClose={onClose}
+      error={give.error ? failure(give.error) : undefined}
+      action={{
+        label: t('badges.give.confirm'),
+        busy: give.isPending,
+        onPress: () => give.mutate(undefined, { onSuccess: onClose }),
+      }}
+    >
+      <Words>
+        {t('badges.give.question', {
+          title: item.title,
+          name: nameOf(recipient),
+        })}
+      </Words>
+      {badge && <BadgeInReach badge={badge} />}
+    </Dialog>
+  );
+}
+
+function BadgeInReach({ badge }: { badge: Badge }): ReactElement {
+  const { t } = useTranslation();
+  const { ink, wash } = useBadgeTint(badge);
+  const { badgeName } = useBadgeWording();
+  return (
+    <View style={[styles.promise, { backgroundColor: wash }]}>
+      <Emblem badge={badge} size={52} />
+      <Words strong style={[styles.text, { color: ink }]}>
+        {t('badges.give.earns', { badge: badgeName(badge) })}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  promise: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.gap,
+    padding: SPACE.gap,
+    borderRadius: CORNER.card,
+  },
+  text: { flex: 1 },
+});

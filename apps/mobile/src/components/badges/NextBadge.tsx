@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  ActionButton,
+  ProgressBar,
+  Words,
+} from '@item-sharing/shared/components';
+import {
+  Emblem,
+  useBadgeTint,
+  useBadgeWording,
+} from '@item-sharing/shared/components/badges';
+import { SPACE } from '@item-sharing/shared/constants';
+import { progressOf } from '@item-sharing/shared/rules';
+
+/** The way to the next badge: an invitation before the first gift, and thanks after the last badge. */
+export function NextBadge({
+  givenCount,
+}: {
+  givenCount: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { progress } = useBadgeWording();
+  const ahead = progressOf(givenCount);
+  const badge = ahead?.next ?? 'legend';
+  const { ink } = useBadgeTint(badge);
+  const isNew = givenCount === 0;
+
+  return (
+    <>
+      <View style={styles.row}>
+        <View style={styles.text}>
+          {ahead && !isNew ? (
+            <ProgressBar
+              {...progress(givenCount, ahead)}
+              fraction={ahead.fraction}
+              color={ink}
+            />
+          ) : (
+            <Words>
+              {t(isNew ? 'badges.progress.invite' : 'badges.progress.summit')}
+            </Words>
+          )}
+        </View>
+        <Emblem badge={badge} size={52} locked={ahead !== null} />
+      </View>
+      {isNew && (
+        <ActionButton
+          label={t('common.postItem')}
+          onPress={() =>
+            navigation.navigate('Tabs', { screen: 'Post' }, { pop: true })
+          }
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
+  text: { flex: 1 },
+});

@@ -1,0 +1,69 @@
+import {
+  focusManager,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useAccount, useSession } from '@item-sharing/shared/contexts';
+import { useImpact } from '@item-sharing/shared/hooks';
+import type { BadgeStep } from '@item-sharing/shared/rules';
+import type { ImpactRecord } from '@item-sharing/shared/schemas';
+import {
+  CelebrationClaims,
+  isWorthRetrying,
+} from '@item-sharing/shared/services';
+import { GIVE_MUTATION } from './useGive';
+
+/** Other windows wait this long, so that the one where the gift was made gets to celebrate. */
+const GIVERS_HEAD_START_MS = 1500;
+
+export interface Celebration {
+  step: BadgeStep;
+  record: ImpactRecord;
+}
+
+const subscribeToFocus = (onChange: () => void): (() => void) =>
+  focusManager.subscribe(onChange);
+
+/** The badge that this window has won the right to celebrate, and how to end that. */
+export function useCelebration(): [Celebration | null, () => void] {
+  const session = useSession();
+  const cache = useQueryClient();
+  const { celebratedCount } = useAccount();
+  const impact = useImpact();
+  const isInFront = useSyncExternalStore(subscribeToFocus, () =>
+    focusManager.isFocused(),
+  );
+  const [claims] = useState(() => new CelebrationClaims(session));
+  const [celebration, setCelebration] = useState<Celebration | null>(null);
+
+  const { mutate: claim } = useMutation({
+    scope: { id: 'celebration' },
+    retry: (failures, error) => failures < 3 && isWorthRetrying(error),
+    mutationFn: (record: ImpactRecord) =>
+      claims.claim(record.gifts.length, celebratedCount),
+    onSuccess: (step, record) => step && setCelebration({ step, record }),
+  });
+
+  // A cached list could be a badge behind, and only the highest is to show.
+  const freshRecord =
+    impact.isSuccess && !impact.isFetching ? impact.data : null;
+
+  useEffect(() => {
+    if (!freshRecord || !isInFront) return undefined;
+    const gaveHere = cache
+      .getMutationCache()
+      .find({ mutationKey: GIVE_MUTATION });
+    const timer = setTimeout(
+      () => claim(freshRecord),
+      gaveHere ? 0 : GIVERS_HEAD_START_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [freshRecord, isInFront, cache, claim]);
+
+  useEffect(() => {
+    if (celebration && isInFront) void claims.settle();
+  }, [celebration, isInFront, claims]);
+
+  return [celebration, () => setCelebration(null)];
+}

@@ -1,0 +1,63 @@
+import {
+  useMutation,
+  useQueryClient,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useToasts } from '@item-sharing/shared/components';
+import { useBadgeWording } from '@item-sharing/shared/components/badges';
+import { QUERY_ROOT } from '@item-sharing/shared/constants';
+import { useSession } from '@item-sharing/shared/contexts';
+import { useImpact, useRefreshItems } from '@item-sharing/shared/hooks';
+import {
+  badgeEarnedBetween,
+  impactOf,
+  progressOf,
+} from '@item-sharing/shared/rules';
+import type { Account, Item } from '@item-sharing/shared/schemas';
+import { giveItem } from '@item-sharing/shared/services';
+
+export const GIVE_MUTATION = ['give'];
+
+/** Marks an item as given, shows the new count everywhere, and thanks the giver. */
+export function useGive(
+  itemId: string,
+  recipientId: string,
+): UseMutationResult<Item, Error, void> {
+  const { t } = useTranslation();
+  const session = useSession();
+  const cache = useQueryClient();
+  const refreshItems = useRefreshItems();
+  const toasts = useToasts();
+  const { standing, progress } = useBadgeWording();
+  const factors = useImpact().data?.factors;
+
+  const thank = (gift: Item): void => {
+    const { givenCount } = gift.owner;
+    const ahead = progressOf(givenCount);
+    const bar = ahead && progress(givenCount, ahead);
+    toasts.success(
+      factors
+        ? t('badges.give.saved', { co2Kg: impactOf([gift], factors).co2Kg })
+        : t('badges.give.thanks'),
+      bar ? `${bar.reading} · ${bar.label}` : standing(givenCount),
+    );
+  };
+
+  return useMutation({
+    mutationKey: GIVE_MUTATION,
+    mutationFn: () => giveItem(session, itemId, recipientId),
+    onSuccess: gift => {
+      const { givenCount } = gift.owner;
+      cache.setQueryData([QUERY_ROOT.item, gift.id], gift);
+      cache.setQueryData<Account>(
+        [QUERY_ROOT.account],
+        account => account && { ...account, givenCount },
+      );
+      // A gift that earns a badge gets the celebration instead.
+      if (!badgeEarnedBetween(givenCount - 1, givenCount)) thank(gift);
+    },
+    // After a failure too: the item may have changed, or only the answer was lost.
+    onSettled: () => void refreshItems(),
+  });
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FrostedCard, Icon, Words } from '@item-sharing/shared/components';
+import { CATEGORY_ICONS, SPACE } from '@item-sharing/shared/constants';
+import { usePalette } from '@item-sharing/shared/contexts';
+import { impactByCategory } from '@item-sharing/shared/rules';
+import type { ImpactRecord } from '@item-sharing/shared/schemas';
+
+export function CategoryCard({ gifts, factors }: ImpactRecord): ReactElement {
+  const { t } = useTranslation();
+  const colors = usePalette();
+  const rows = impactByCategory(gifts, factors);
+  const most = Math.max(...rows.map(({ count }) => count));
+  return (
+    <FrostedCard title={t('impact.categories.title')}>
+      <View
+        role="list"
+        aria-label={t('impact.categories.title')}
+        style={styles.list}
+      >
+        {rows.map(({ category, count, co2Kg }) => (
+          <View key={category} accessible role="listitem" style={styles.row}>
+            <Icon icon={CATEGORY_ICONS[category]} size={20} tone="secondary" />
+            <View style={styles.body}>
+              <View style={styles.heading}>
+                <Words strong>{t(`common.categories.${category}`)}</Words>
+                <Words size="small" tone="muted">
+                  {t('impact.categories.reading', { count, co2Kg })}
+                </Words>
+              </View>
+              <View
+                style={[
+                  styles.bar,
+                  {
+                    width: `${(100 * count) / most}%`,
+                    backgroundColor: colors.secondary,
+                  },
+                ]}
+              />
+            </View>
+          </View>
+        ))}
+      </View>
+    </FrostedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACE.gap },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
+  body: { flex: 1, gap: SPACE.hair },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACE.tight,
+  },
+  bar: { minWidth: 6, height: 6, borderRadius: 3 },
+});

@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FrostedCard, Words } from '@item-sharing/shared/components';
+import { useBadgeWording } from '@item-sharing/shared/components/badges';
+import { SPACE } from '@item-sharing/shared/constants';
+import { usePalette } from '@item-sharing/shared/contexts';
+import {
+  CO2_GRAMS_PER,
+  GRAMS_PER_KG,
+  type ImpactFactor,
+} from '@item-sharing/shared/rules';
+
+const EQUIVALENTS = ['kmNotDriven', 'phoneCharges', 'treeYears'] as const;
+
+/** The server's factors and the formulas, as the totals use them. */
+export function MethodCard({
+  factors,
+}: {
+  factors: ImpactFactor[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const colors = usePalette();
+  const { kilograms } = useBadgeWording();
+  return (
+    <FrostedCard title={t('impact.method.title')}>
+      <Words tone="muted">{t('impact.method.intro')}</Words>
+      <View>
+        <View aria-hidden style={styles.row}>
+          <Cells
+            strong
+            name={t('impact.method.category')}
+            co2={t('impact.method.co2Kg')}
+            waste={t('impact.method.wasteKg')}
+          />
+        </View>
+        <View role="list" aria-label={t('impact.method.title')}>
+          {factors.map(({ category, co2Kg, wasteKg }) => {
+            const cells = {
+              name: t(`common.categories.${category}`),
+              co2: kilograms(co2Kg),
+              waste: kilograms(wasteKg),
+            };
+            return (
+              <View
+                key={category}
+                accessible
+                role="listitem"
+                aria-label={t('impact.method.row', cells)}
+                style={[
+                  styles.row,
+                  styles.ruled,
+                  { borderColor: colors.divider },
+                ]}
+              >
+                <Cells {...cells} />
+              </View>
+            );
+          })}
+        </View>
+      </View>
+      <View style={styles.formulas}>
+        {EQUIVALENTS.map(measure => (
+          <Words key={measure} size="small">
+            {t(`impact.method.${measure}`, {
+              weight: kilograms(CO2_GRAMS_PER[measure] / GRAMS_PER_KG),
+            })}
+          </Words>
+        ))}
+        <Words size="small" tone="muted">
+          {t('impact.method.rounding')}
+        </Words>
+      </View>
+    </FrostedCard>
+  );
+}
+
+function Cells({
+  name,
+  co2,
+  waste,
+  strong,
+}: {
+  name: string;
+  co2: string;
+  waste: string;
+  strong?: boolean;
+}): ReactElement {
+  return (
+    <>
+      <Words size="small" strong={strong} style={styles.name}>
+        {name}
+      </Words>
+      <Words size="small" strong={strong} style={styles.weight}>
+        {co2}
+      </Words>
+      <Words size="small" strong={strong} style={styles.weight}>
+        {waste}
+      </Words>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACE.tight, paddingVertical: 6 },
+  ruled: { borderTopWidth: StyleSheet.hairlineWidth },
+  name: { flex: 3 },
+  weight: { flex: 2, textAlign: 'right' },
+  formulas: { gap: SPACE.hair },
+});

@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FrostedCard, Words } from '@item-sharing/shared/components';
+import { SPACE } from '@item-sharing/shared/constants';
+import { useLanguage, usePalette } from '@item-sharing/shared/contexts';
+import { formatNumber, giftsByMonth } from '@item-sharing/shared/rules';
+import type { Gift } from '@item-sharing/shared/schemas';
+
+const BAR = { tallest: 96, empty: 2, least: 5 };
+
+/** A bar for each month. To a screen reader it is a list: "May 2026: 2 items given". */
+export function MonthsCard({ gifts }: { gifts: Gift[] }): ReactElement {
+  const { t } = useTranslation();
+  const colors = usePalette();
+  const language = useLanguage();
+  const fullName = new Intl.DateTimeFormat(language, {
+    month: 'long',
+    year: 'numeric',
+  });
+  const initial = new Intl.DateTimeFormat(language, { month: 'narrow' });
+  const months = giftsByMonth(gifts, new Date());
+  const most = Math.max(...months.map(({ count }) => count));
+
+  return (
+    <FrostedCard title={t('impact.months.title')}>
+      <View
+        role="list"
+        aria-label={t('impact.months.title')}
+        style={styles.chart}
+      >
+        {months.map(({ date, count }, index) => {
+          const isCurrent = index === months.length - 1;
+          return (
+            <View
+              key={index}
+              accessible
+              role="listitem"
+              aria-label={t('impact.months.bar', {
+                month: fullName.format(date),
+                given: t('badges.given', { count }),
+              })}
+              style={styles.month}
+            >
+              <View aria-hidden style={styles.column}>
+                {count > 0 && (
+                  <Words
+                    size="fine"
+                    strong
+                    centred
+                    maxFontSizeMultiplier={1.2}
+                    style={styles.count}
+                  >
+                    {formatNumber(count, language)}
+                  </Words>
+                )}
+                <View
+                  style={[
+                    styles.bar,
+                    count > 0
+                      ? {
+                          height: Math.max(
+                            BAR.least,
+                            (BAR.tallest * count) / most,
+                          ),
+                          backgroundColor: colors.primary,
+                        }
+                      : { height: BAR.empty, backgroundColor: colors.divider },
+                  ]}
+                />
+                <Words
+                  size="fine"
+                  tone={isCurrent ? 'text' : 'muted'}
+                  strong={isCurrent}
+                  maxFontSizeMultiplier={1.2}
+                >
+                  {initial.format(date)}
+                </Words>
+              </View>
+            </View>
+          );
+        })}
+      </View>
+      <View aria-hidden style={styles.span}>
+        {[months[0], months.at(-1)].map(
+          end =>
+            end && (
+              <Words key={end.date.getTime()} size="fine" tone="muted">
+                {fullName.format(end.date)}
+              </Words>
+            ),
+        )}
+      </View>
+    </FrostedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { flexDirection: 'row' },
+  month: { flex: 1, justifyContent: 'flex-end' },
+  column: { alignItems: 'center', gap: SPACE.hair },
+  // Wider than its column, so that a long count does not wrap.
+  count: { width: 48 },
+  bar: { width: '68%', maxWidth: 28, borderRadius: 4 },
+  span: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginTop: -SPACE.tight,
+  },
+});

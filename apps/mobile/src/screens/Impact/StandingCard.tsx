@@ -1,0 +1,77 @@
+import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  ActionButton,
+  FrostedCard,
+  Words,
+} from '@item-sharing/shared/components';
+import {
+  BadgeStage,
+  useBadgeWording,
+  type Achievement,
+} from '@item-sharing/shared/components/badges';
+import { SPACE } from '@item-sharing/shared/constants';
+import { badgeFor } from '@item-sharing/shared/rules';
+import { NextBadge } from '../../components/badges/NextBadge';
+import { useBadgeShare } from '../../components/badges/useBadgeShare';
+
+/** The user's badge on show, the way to the next, and Share. */
+export function StandingCard({
+  givenCount,
+  co2Kg,
+}: Omit<Achievement, 'badge'>): ReactElement {
+  const { t } = useTranslation();
+  const { badgeName } = useBadgeWording();
+  const badge = badgeFor(givenCount);
+  if (!badge) {
+    return (
+      <FrostedCard title={t('badges.none')}>
+        <NextBadge givenCount={givenCount} />
+      </FrostedCard>
+    );
+  }
+  return (
+    <FrostedCard>
+      <View style={styles.edgeToEdge}>
+        <BadgeStage badge={badge} />
+      </View>
+      <View>
+        <Words size="title" centred>
+          {badgeName(badge)}
+        </Words>
+        <Words tone="muted" centred>
+          {t('badges.given', { count: givenCount })}
+        </Words>
+      </View>
+      <NextBadge givenCount={givenCount} />
+      <ShareButton badge={badge} givenCount={givenCount} co2Kg={co2Kg} />
+    </FrostedCard>
+  );
+}
+
+function ShareButton(achievement: Achievement): ReactElement {
+  const { t } = useTranslation();
+  const { start, isBusy, error, easel } = useBadgeShare(achievement);
+  return (
+    <View>
+      {easel}
+      <ActionButton
+        label={t('badges.share.mine')}
+        icon={faArrowUpFromBracket}
+        busy={isBusy}
+        onPress={start}
+      />
+      {error && (
+        <Words size="small" tone="error" role="alert">
+          {error}
+        </Words>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  edgeToEdge: { marginTop: -SPACE.gutter, marginHorizontal: -SPACE.gutter },
+});

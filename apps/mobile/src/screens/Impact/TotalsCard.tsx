@@ -1,0 +1,112 @@
+import { faCarSide } from '@fortawesome/free-solid-svg-icons/faCarSide';
+import { faCloud } from '@fortawesome/free-solid-svg-icons/faCloud';
+import { faMobileScreen } from '@fortawesome/free-solid-svg-icons/faMobileScreen';
+import { faRecycle } from '@fortawesome/free-solid-svg-icons/faRecycle';
+import { faTree } from '@fortawesome/free-solid-svg-icons/faTree';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FrostedCard, Icon, Words } from '@item-sharing/shared/components';
+import { useBadgeWording } from '@item-sharing/shared/components/badges';
+import { CORNER, SPACE } from '@item-sharing/shared/constants';
+import { usePalette } from '@item-sharing/shared/contexts';
+import type { Impact } from '@item-sharing/shared/rules';
+
+const SAVINGS = [
+  ['co2Kg', faCloud],
+  ['wasteKg', faRecycle],
+] as const;
+
+const EQUIVALENTS = [
+  ['kmNotDriven', faCarSide],
+  ['phoneCharges', faMobileScreen],
+  ['treeYears', faTree],
+] as const;
+
+interface Props {
+  impact: Impact;
+  hasGiven: boolean;
+}
+
+export function TotalsCard({ impact, hasGiven }: Props): ReactElement {
+  const { t } = useTranslation();
+  const colors = usePalette();
+  const { total } = useBadgeWording();
+
+  return (
+    <FrostedCard title={t('impact.totals.title')}>
+      <View style={styles.tiles}>
+        {SAVINGS.map(([measure, icon]) => {
+          const { amount, caption } = total(measure, impact);
+          return (
+            <View
+              key={measure}
+              accessible
+              role="group"
+              aria-label={`${amount} ${caption}`}
+              style={[styles.tile, { backgroundColor: colors.successWash }]}
+            >
+              <Icon icon={icon} size={22} tone="success" />
+              <Words style={styles.amount}>{amount}</Words>
+              <Words size="small" tone="muted">
+                {caption}
+              </Words>
+            </View>
+          );
+        })}
+      </View>
+      <Words size="small" tone="muted">
+        {t('impact.totals.sameAs')}
+      </Words>
+      {EQUIVALENTS.map(([measure, icon]) => {
+        const { amount, caption } = total(measure, impact);
+        return (
+          <View key={measure} style={styles.row}>
+            <View
+              style={[styles.disc, { backgroundColor: colors.primaryWash }]}
+            >
+              <Icon icon={icon} size={18} tone="primary" />
+            </View>
+            <Words size="row" style={styles.phrase}>
+              <Words size="row" strong>
+                {amount}
+              </Words>{' '}
+              {caption}
+            </Words>
+          </View>
+        );
+      })}
+      {hasGiven && Object.values(impact).includes(0) && (
+        <Words size="small" tone="muted">
+          {t('impact.totals.roundsToZero')}
+        </Words>
+      )}
+    </FrostedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
+  // A long total moves its tile to a row of its own rather than break.
+  tile: {
+    flexGrow: 1,
+    minWidth: '45%',
+    padding: SPACE.gap,
+    borderRadius: CORNER.card,
+  },
+  amount: {
+    marginTop: SPACE.tight,
+    fontSize: 24,
+    lineHeight: 30,
+    fontWeight: '700',
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
+  disc: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 18,
+  },
+  phrase: { flex: 1 },
+});

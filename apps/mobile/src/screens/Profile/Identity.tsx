@@ -1,0 +1,45 @@
+import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Icon, Words } from '@item-sharing/shared/components';
+import { GiverBadge } from '@item-sharing/shared/components/badges';
+import { CORNER, SPACE } from '@item-sharing/shared/constants';
+import { useAccount, usePalette } from '@item-sharing/shared/contexts';
+
+/** The user as neighbours see them, and a notice while the account is suspended. */
+export function Identity(): ReactElement {
+  const { t } = useTranslation();
+  const colors = usePalette();
+  const account = useAccount();
+  return (
+    <>
+      <View style={styles.row}>
+        <Avatar person={account} size={68} />
+        <View style={styles.text}>
+          <Words size="section">{account.displayName}</Words>
+          {account.givenCount > 0 ? (
+            <GiverBadge person={account} />
+          ) : (
+            <Words tone="muted">{t('badges.none')}</Words>
+          )}
+        </View>
+      </View>
+      {account.status === 'suspended' && (
+        <View
+          role="alert"
+          style={[styles.row, styles.notice, { borderColor: colors.error }]}
+        >
+          <Icon icon={faCircleExclamation} size={20} tone="error" />
+          <Words style={styles.text}>{t('failures.account_suspended')}</Words>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
+  text: { flex: 1, alignItems: 'flex-start' },
+  notice: { padding: SPACE.gap, borderWidth: 1, borderRadius: CORNER.card },
+});

@@ -1,0 +1,86 @@
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { faLeaf } from '@fortawesome/free-solid-svg-icons/faLeaf';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  FrostedCard,
+  Icon,
+  Tappable,
+  Words,
+} from '@item-sharing/shared/components';
+import { useBadgeWording } from '@item-sharing/shared/components/badges';
+import { SIZE, SPACE } from '@item-sharing/shared/constants';
+import {
+  useAccount,
+  useLanguage,
+  usePalette,
+} from '@item-sharing/shared/contexts';
+import { useImpact } from '@item-sharing/shared/hooks';
+import { formatNumber, impactOf } from '@item-sharing/shared/rules';
+import { Figure } from '../../components/badges/Figure';
+import { NextBadge } from '../../components/badges/NextBadge';
+
+/** The three counts, the way to the next badge, and the door to Impact. */
+export function RecordCard(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const language = useLanguage();
+  const rule = { borderColor: usePalette().divider };
+  const { kilograms } = useBadgeWording();
+  const { givenCount, collectedCount } = useAccount();
+  const record = useImpact().data;
+
+  return (
+    <FrostedCard style={styles.card}>
+      <View style={[styles.counts, rule]}>
+        <Figure
+          amount={formatNumber(givenCount, language)}
+          caption={t('badges.givenCaption', { count: givenCount })}
+        />
+        <Figure
+          amount={formatNumber(collectedCount, language)}
+          caption={t('profile.collected', { count: collectedCount })}
+        />
+        <Figure
+          amount={
+            record
+              ? kilograms(impactOf(record.gifts, record.factors).co2Kg)
+              : '–'
+          }
+          caption={t('impact.totals.co2Kg')}
+        />
+      </View>
+      <NextBadge givenCount={givenCount} />
+      <Tappable
+        onPress={() => navigation.navigate('Impact')}
+        style={[styles.link, rule]}
+      >
+        <Icon icon={faLeaf} tone="success" />
+        <Words size="row" strong style={styles.label}>
+          {t('common.screens.impact')}
+        </Words>
+        <Icon icon={faChevronRight} size={14} tone="inputBorder" />
+      </Tappable>
+    </FrostedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: 0 },
+  counts: {
+    flexDirection: 'row',
+    gap: SPACE.hair,
+    paddingBottom: SPACE.gap,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  link: {
+    minHeight: SIZE.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.gap,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  label: { flex: 1 },
+});

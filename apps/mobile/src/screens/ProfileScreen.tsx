@@ -1,0 +1,101 @@
+import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  IconButton,
+  OfflineBanner,
+  TabStrip,
+} from '@item-sharing/shared/components';
+import { ItemRow } from '@item-sharing/shared/components/items';
+import { SPACE } from '@item-sharing/shared/constants';
+import {
+  useCollectedItems,
+  useFavouriteItems,
+  useOwnItems,
+  useRefreshItems,
+} from '@item-sharing/shared/hooks';
+import type { ItemState } from '@item-sharing/shared/rules';
+import type { ItemSummary } from '@item-sharing/shared/schemas';
+import { PagedList } from '../components/PagedList';
+import { PageTitle, ScreenFrame } from '../components/ScreenFrame';
+import { EmptyShelf, SHELVES, type Shelf } from './Profile/EmptyShelf';
+import { Identity } from './Profile/Identity';
+import { RecordCard } from './Profile/RecordCard';
+import { StateFilter } from './Profile/StateFilter';
+
+export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const refreshItems = useRefreshItems();
+  const [shelf, setShelf] = useState<Shelf>('own');
+  const [state, setState] = useState<ItemState>();
+  // All three load with the screen, so that a tab opens at once, and offline too.
+  const query = {
+    own: useOwnItems(state),
+    favourites: useFavouriteItems(),
+    collected: useCollectedItems(),
+  }[shelf];
+  const isFiltered = shelf === 'own' && state !== undefined;
+  const hasOwnItems = shelf === 'own' && query.data?.length !== 0;
+
+  const open = useCallback(
+    (item: ItemSummary) =>
+      navigation.navigate('ItemDetail', { itemId: item.id }),
+    [navigation],
+  );
+
+  return (
+    <ScreenFrame>
+      <OfflineBanner error={query.error} />
+      <PagedList
+        query={query}
+        onPull={refreshItems}
+        renderItem={({ item }) => (
+          <ItemRow
+            item={item}
+            onPress={open}
+            showState={shelf !== 'collected'}
+          />
+        )}
+        empty={
+          <EmptyShelf
+            shelf={shelf}
+            onShowAll={isFiltered ? () => setState(undefined) : undefined}
+          />
+        }
+        ListHeaderComponent={
+          <>
+            <View style={styles.summary}>
+              <PageTitle title={t('common.tabs.profile')}>
+                <IconButton
+                  icon={faGear}
+                  label={t('common.screens.settings')}
+                  onPress={() => navigation.navigate('Settings')}
+                />
+              </PageTitle>
+              <Identity />
+              <RecordCard />
+            </View>
+            <TabStrip
+              tabs={SHELVES.map(value => ({
+                value,
+                label: t(`profile.tabs.${value}`),
+              }))}
+              value={shelf}
+              onChange={setShelf}
+            />
+            {(isFiltered || hasOwnItems) && (
+              <StateFilter value={state} onChange={setState} />
+            )}
+          </>
+        }
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACE.gap, padding: SPACE.gutter, paddingTop: SPACE.tight },
+});

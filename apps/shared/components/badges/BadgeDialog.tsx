@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../contexts';
+import { useImpact, useWording } from '../../hooks';
+import type { Person } from '../../schemas';
+import { Dialog } from '../Dialog';
+import { Words } from '../Words';
+import { BadgeLadder } from './BadgeLadder';
+import { useBadgeWording } from './useBadgeWording';
+
+interface Props {
+  person: Person;
+  onClose: () => void;
+}
+
+/** What a person's badge means, and where it stands on the ladder. */
+export function BadgeDialog({ person, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { nameOf } = useWording();
+  const { standing } = useBadgeWording();
+  const isOwn = useAccount().id === person.id;
+  return (
+    <Dialog title={standing(person.givenCount)} onClose={onClose}>
+      <Words tone="muted">
+        {isOwn
+          ? t('badges.explainOwn')
+          : t('badges.explainOther', { name: nameOf(person) })}
+      </Words>
+      {isOwn ? (
+        <OwnLadder givenCount={person.givenCount} />
+      ) : (
+        <BadgeLadder givenCount={person.givenCount} />
+      )}
+    </Dialog>
+  );
+}
+
+function OwnLadder({ givenCount }: { givenCount: number }): ReactElement {
+  return (
+    <BadgeLadder givenCount={givenCount} gifts={useImpact().data?.gifts} />
+  );
+}

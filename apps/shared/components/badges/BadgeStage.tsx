@@ -1,0 +1,115 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withDelay,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+import Svg from 'react-native-svg';
+import { SIZE } from '../../constants';
+import type { Badge } from '../../rules';
+import { BACKDROP_SIDE, Confetti, Night, Rays } from './emblem/Backdrop';
+import { Emblem } from './emblem/Emblem';
+import { centredSquare } from './emblem/shapes';
+
+/** Lets the dialog fade in first. */
+const PAUSE_MS = 200;
+
+interface Props {
+  badge: Badge;
+  /** The emblem springs in amid a burst of leaves, unless the system asks for reduced motion. */
+  arrives?: boolean;
+}
+
+/** An emblem on show, as wide as its parent. */
+export function BadgeStage({ badge, arrives = false }: Props): ReactElement {
+  const isStill = useReducedMotion() || !arrives;
+  const arrival = useSharedValue(isStill ? 1 : 0);
+  const burst = useSharedValue(isStill ? 1 : 0);
+
+  useEffect(() => {
+    if (isStill) return;
+    arrival.set(
+      withDelay(
+        PAUSE_MS,
+        withSpring(1, { mass: 1, stiffness: 130, damping: 11 }),
+      ),
+    );
+    burst.set(
+      withDelay(
+        PAUSE_MS + 120,
+        withTiming(1, { duration: 1800, easing: Easing.out(Easing.exp) }),
+      ),
+    );
+  }, [isStill, arrival, burst]);
+
+  const emblemMotion = useAnimatedStyle(() => ({
+    opacity: Math.min(1, 3 * arrival.get()),
+    transform: [
+      { scale: 0.2 + 0.8 * arrival.get() },
+      { rotate: `${30 * (arrival.get() - 1)}deg` },
+    ],
+  }));
+  const raysMotion = useAnimatedStyle(() => ({
+    opacity: burst.get(),
+    transform: [{ rotate: `${60 * (burst.get() - 1)}deg` }],
+  }));
+  const confettiMotion = useAnimatedStyle(() => ({
+    opacity: burst.get(),
+    transform: [
+      { scale: 0.2 + 0.8 * burst.get() },
+      { rotate: `${25 * (1 - burst.get())}deg` },
+    ],
+  }));
+
+  return (
+    <View aria-hidden style={styles.stage}>
+      <View style={styles.layer}>
+        <Sheet side={SIZE.column}>
+          <Night badge={badge} />
+        </Sheet>
+      </View>
+      <Animated.View style={[styles.layer, raysMotion]}>
+        <Sheet side={BACKDROP_SIDE}>
+          <Rays badge={badge} />
+        </Sheet>
+      </Animated.View>
+      <Animated.View style={[styles.layer, confettiMotion]}>
+        <Sheet side={BACKDROP_SIDE}>
+          <Confetti badge={badge} />
+        </Sheet>
+      </Animated.View>
+      <Animated.View testID="staged-emblem" style={emblemMotion}>
+        <Emblem badge={badge} size={160} />
+      </Animated.View>
+    </View>
+  );
+}
+
+function Sheet({
+  side,
+  children,
+}: {
+  side: number;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Svg width={side} height={side} viewBox={centredSquare(side)}>
+      {children}
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    height: 200,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+  layer: { position: 'absolute' },
+});

@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CORNER, SIZE, SPACE } from '../../constants';
+import { useAccount } from '../../contexts';
+import { badgeFor, type Badge } from '../../rules';
+import type { Person } from '../../schemas';
+import { Tappable } from '../Tappable';
+import { Words } from '../Words';
+import { BadgeDialog } from './BadgeDialog';
+import { Emblem } from './emblem/Emblem';
+import { useBadgeTint } from './useBadgeTint';
+import { useBadgeWording } from './useBadgeWording';
+
+interface Props {
+  person: Person;
+  /** The emblem without its name. */
+  compact?: boolean;
+}
+
+/** A person's badge, as a button that explains it. Nothing before their first gift. */
+export function GiverBadge({ person, compact }: Props): ReactElement | null {
+  const account = useAccount();
+  const { standing } = useBadgeWording();
+  const [isOpen, setIsOpen] = useState(false);
+  // A cached card may hold the user's count from before their latest gift.
+  const giver = person.id === account.id ? account : person;
+  const badge = badgeFor(giver.givenCount);
+  if (!badge) return null;
+  return (
+    <>
+      <Tappable
+        aria-label={standing(giver.givenCount)}
+        onPress={() => setIsOpen(true)}
+        style={styles.target}
+      >
+        {compact ? (
+          <Emblem badge={badge} size={24} />
+        ) : (
+          <NamedEmblem badge={badge} />
+        )}
+      </Tappable>
+      {isOpen && (
+        <BadgeDialog person={giver} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}
+
+function NamedEmblem({ badge }: { badge: Badge }): ReactElement {
+  const { ink, wash } = useBadgeTint(badge);
+  const { badgeName } = useBadgeWording();
+  return (
+    <View style={[styles.pill, { backgroundColor: wash }]}>
+      <Emblem badge={badge} size={22} />
+      <Words size="small" strong style={{ color: ink }}>
+        {badgeName(badge)}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minWidth: SIZE.touch,
+    minHeight: SIZE.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: SPACE.tight,
+    paddingRight: SPACE.gap,
+    paddingVertical: 5,
+    borderRadius: CORNER.chip,
+  },
+});

@@ -1,0 +1,40 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+import type { Badge } from '../../../rules';
+import { EmblemArt } from './EmblemArt';
+import { LockedArt } from './LockedArt';
+import { MiniatureArt } from './MiniatureArt';
+import { EMBLEM_SIDE, OUTLINES } from './outlines';
+import { centredSquare } from './shapes';
+
+/** Below this size the ornaments and leaves would blur. */
+const DETAILED_FROM = 32;
+
+interface Props {
+  badge: Badge;
+  size: number;
+  locked?: boolean;
+}
+
+/** Decorative: the text or the label beside it names the badge. */
+export const Emblem = memo(function Emblem({
+  badge,
+  size,
+  locked = false,
+}: Props): ReactElement {
+  const isDetailed = size >= DETAILED_FROM;
+  const side = isDetailed ? EMBLEM_SIDE : OUTLINES[badge].span;
+  const Earned = isDetailed ? EmblemArt : MiniatureArt;
+  return (
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox={centredSquare(side)}>
+        {locked ? (
+          <LockedArt badge={badge} isDetailed={isDetailed} />
+        ) : (
+          <Earned badge={badge} />
+        )}
+      </Svg>
+    </View>
+  );
+});

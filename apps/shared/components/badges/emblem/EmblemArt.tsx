@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
+import { ARTWORK, BADGE_COLORS } from '../../../constants';
+import type { Badge } from '../../../rules';
+import { Jewels, Ornaments } from './Ornaments';
+import { OUTLINES } from './outlines';
+import { Plant } from './Plant';
+import { Shading, useDrawingId } from './Shading';
+
+/** An earned emblem, drawn as an enamel pin. */
+export function EmblemArt({ badge }: { badge: Badge }): ReactElement {
+  const id = useDrawingId();
+  const { rim, enamel, plant } = BADGE_COLORS[badge];
+  const { body, field } = OUTLINES[badge];
+  const [rimLight, , rimDark] = rim;
+  return (
+    <G>
+      <Defs>
+        <Shading id={`${id}rim`} shades={rim} />
+        <Shading id={`${id}enamel`} shades={enamel} />
+        <LinearGradient id={`${id}gloss`} x1="0" y1="0" x2="0.7" y2="1">
+          <Stop offset={0} stopColor={ARTWORK.shine} stopOpacity={0.24} />
+          <Stop offset={0.46} stopColor={ARTWORK.shine} stopOpacity={0.08} />
+          <Stop offset={0.465} stopColor={ARTWORK.shine} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      <Ornaments badge={badge} metal={`url(#${id}rim)`} edge={rimDark} />
+      <Path
+        d={body}
+        fill={rimDark}
+        transform="translate(0 2.5)"
+        stroke={rimDark}
+        strokeWidth={1}
+      />
+      <Path
+        d={body}
+        fill={`url(#${id}rim)`}
+        stroke={rimDark}
+        strokeWidth={1}
+        strokeLinejoin="round"
+      />
+      <Path
+        d={field}
+        fill="none"
+        stroke={rimLight}
+        strokeWidth={3.4}
+        strokeLinejoin="round"
+      />
+      <Path
+        d={field}
+        fill={`url(#${id}enamel)`}
+        stroke={enamel[2]}
+        strokeWidth={1.2}
+        strokeLinejoin="round"
+      />
+      <Path d={field} fill={`url(#${id}gloss)`} />
+      {badge === 'legend' && <Jewels edge={rimDark} />}
+      <G transform="translate(0 1.6)">
+        <Plant badge={badge} fill={enamel[2]} />
+      </G>
+      <Plant badge={badge} fill={plant.lit} shade={plant.shaded} />
+    </G>
+  );
+}

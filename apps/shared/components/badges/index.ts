@@ -1,0 +1,7 @@
+export * from './BadgeLadder';
+export * from './BadgePicture';
+export * from './BadgeStage';
+export * from './emblem/Emblem';
+export * from './GiverBadge';
+export * from './useBadgeTint';
+export * from './useBadgeWording';

@@ -1,0 +1,14 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { QUERY_ROOT } from '../constants';
+import { useSession } from '../contexts';
+import type { ImpactRecord } from '../schemas';
+import { fetchImpact } from '../services';
+
+/** The user's own gifts, and the factors that turn them into totals. */
+export function useImpact(): UseQueryResult<ImpactRecord> {
+  const session = useSession();
+  return useQuery({
+    queryKey: [QUERY_ROOT.impact],
+    queryFn: () => fetchImpact(session),
+  });
+}

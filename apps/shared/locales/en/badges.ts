@@ -1,0 +1,62 @@
+export const badges = {
+  names: {
+    beginner: 'Beginner',
+    contributor: 'Contributor',
+    hero: 'Hero',
+    champion: 'Champion',
+    legend: 'Legend',
+  },
+  mottos: {
+    beginner: 'A first gift, and something takes root.',
+    contributor: 'Giving is becoming a habit.',
+    hero: 'Your neighbours can count on you.',
+    champion: 'Your giving has grown into a tree.',
+    legend: 'The whole neighbourhood enjoys the fruit.',
+  },
+  none: 'No badge yet',
+  given_one: '{{count, whole}} item given',
+  given_other: '{{count, whole}} items given',
+  standing: '{{badge}}: {{given}}',
+  explainOther:
+    '{{name}} earned this badge by handing things over to neighbours.',
+  explainOwn: 'Every item that you give counts, and a badge is yours for good.',
+  ladder: {
+    title: 'Badges',
+    range: '{{from, whole}}–{{to, whole}} items',
+    openRange: '{{from, whole}} items or more',
+    earned: 'Earned',
+    locked: 'Locked',
+    earnedWith: '{{date}}, with “{{title}}”',
+  },
+  progress: {
+    remaining_one: '{{count, whole}} more to {{badge}}',
+    remaining_other: '{{count, whole}} more to {{badge}}',
+    reading: '{{count, whole}} / {{target, whole}}',
+    invite: 'Give your first item to earn the Beginner badge.',
+    summit: 'The highest badge is yours, and every gift still counts.',
+  },
+  give: {
+    title: 'Mark as given?',
+    question:
+      'Confirm that you gave “{{title}}” to {{name}}. This can’t be undone.',
+    earns: 'This gift will earn you the {{badge}} badge.',
+    confirm: 'Mark as given',
+    thanks: 'Given. Thank you!',
+    saved: 'Given! About {{co2Kg, whole}} kg of CO₂ saved.',
+  },
+  celebration: {
+    eyebrow: 'New badge',
+    title: 'New badge: {{badge}}',
+    giftSaved: 'Giving “{{title}}” saved about',
+  },
+  share: {
+    action: 'Share',
+    mine: 'Share my badge',
+    eyebrow: 'I earned the badge',
+    co2: 'of CO₂ saved (est.)',
+    fileName: 'badge-{{badge}}.png',
+    failed: 'The picture couldn’t be shared. Try again.',
+  },
+  givenCaption_one: 'item given',
+  givenCaption_other: 'items given',
+};

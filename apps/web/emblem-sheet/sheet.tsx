@@ -1,0 +1,67 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { ReactElement } from 'react';
+import { createRoot } from 'react-dom/client';
+import { StyleSheet, View } from 'react-native';
+import { Words } from '@item-sharing/shared/components';
+import {
+  Emblem,
+  useBadgeWording,
+} from '@item-sharing/shared/components/badges';
+import { SPACE } from '@item-sharing/shared/constants';
+import { AppearanceProvider, usePalette } from '@item-sharing/shared/contexts';
+import { BADGE_LADDER, type Badge } from '@item-sharing/shared/rules';
+
+function Sizes({
+  badge,
+  locked,
+}: {
+  badge: Badge;
+  locked?: boolean;
+}): ReactElement[] {
+  return [56, 24, 16].map(size => (
+    <Emblem key={size} badge={badge} size={size} locked={locked} />
+  ));
+}
+
+function Panel(): ReactElement {
+  const colors = usePalette();
+  const { badgeName } = useBadgeWording();
+  return (
+    <View style={[styles.panel, { backgroundColor: colors.background }]}>
+      {BADGE_LADDER.map(({ badge }) => (
+        <View key={badge} style={styles.column}>
+          <Emblem badge={badge} size={160} />
+          <Words size="section">{badgeName(badge)}</Words>
+          <View style={styles.row}>
+            <Sizes badge={badge} />
+          </View>
+          <View style={[styles.row, styles.grey]}>
+            <Sizes badge={badge} />
+          </View>
+          <View style={styles.row}>
+            <Sizes badge={badge} locked />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexDirection: 'row', gap: SPACE.section, padding: SPACE.section },
+  column: { alignItems: 'center', gap: SPACE.tight },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
+  grey: { filter: 'grayscale(1)' },
+});
+
+createRoot(document.getElementById('sheet')!).render(
+  (['light', 'dark'] as const).map(theme => (
+    <AppearanceProvider
+      key={theme}
+      initial={{ theme, language: 'en' }}
+      device={AsyncStorage}
+    >
+      <Panel />
+    </AppearanceProvider>
+  )),
+);
