@@ -13,6 +13,7 @@ import { useServerEvent } from '../hooks';
 import {
   fetchAfresh,
   fileMessage,
+  keepConnected,
   Outbox,
   type UnsentMessage,
 } from '../services';
@@ -28,11 +29,12 @@ export function ChatProvider({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const { store } = useSession();
+  const session = useSession();
   const socket = useLiveSocket();
   const cache = useQueryClient();
   const [outbox] = useState(
-    () => new Outbox(store, socket, message => fileMessage(cache, message)),
+    () =>
+      new Outbox(session.store, socket, message => fileMessage(cache, message)),
   );
   const [unreadTotal, setUnreadTotal] = useState(0);
 
@@ -57,6 +59,8 @@ export function ChatProvider({
       void cache.invalidateQueries({ queryKey: [root] });
     }
   });
+  // Connects last, so that no screen misses the first events.
+  useEffect(() => keepConnected(socket, session), [socket, session]);
 
   return (
     <OutboxContext value={outbox}>

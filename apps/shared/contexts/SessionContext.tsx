@@ -2,7 +2,6 @@ import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import {
   createContext,
-  useEffect,
   useState,
   type ReactElement,
   type ReactNode,
@@ -13,7 +12,6 @@ import {
   cachePersistence,
   createLiveSocket,
   createQueryCache,
-  keepConnected,
   type LiveSocket,
   type Session,
 } from '../services';
@@ -42,8 +40,6 @@ export function SessionProvider({
     client.setQueryData([QUERY_ROOT.account], freshAccount);
     return client;
   });
-
-  useEffect(() => keepConnected(socket, session), [socket, session]);
 
   return (
     <SessionContext value={session}>

@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState, type ReactElement } from 'react';
 import { SessionProvider } from '@item-sharing/shared/contexts';
 import type { SignedIn } from '@item-sharing/shared/schemas';
 import { Session, type SessionHost } from '@item-sharing/shared/services';
+import { DEVICE_STORE } from '../platform/device-store';
 import { SERVER_ADDRESS } from '../platform/server-address';
 import { RecoveryCodeScreen } from '../screens/RecoveryCodeScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
@@ -17,7 +17,7 @@ export function SignInGate(): ReactElement | null {
   const [stage, setStage] = useState<Stage>({ name: 'starting' });
   const [host] = useState<SessionHost>({
     serverAddress: SERVER_ADDRESS,
-    device: AsyncStorage,
+    device: DEVICE_STORE,
     onEnd: reason =>
       setStage({ name: 'welcome', sessionExpired: reason === 'expired' }),
   });

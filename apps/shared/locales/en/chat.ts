@@ -15,7 +15,7 @@ export const chat = {
   today: 'Today',
   yesterday: 'Yesterday',
   pending: 'Pending',
-  notSent: 'Not sent',
+  notSent: 'Not sent. {{reason}}',
   discard: 'Discard',
   notStored: 'This device is out of space, so the message wasn’t sent.',
   reserve: 'Reserve for this person',

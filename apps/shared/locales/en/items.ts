@@ -1,5 +1,4 @@
 export const items = {
-  near: 'Near {{area}}',
   gone: 'It was withdrawn, or the link is wrong.',
   browse: 'See other items',
   photoOf: 'Photo {{position}} of {{total}}',

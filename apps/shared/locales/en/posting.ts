@@ -34,8 +34,9 @@ export const posting = {
   instructionsExample: 'Address, door code, floor',
   publish: 'Publish',
   uploading: 'Uploading photos',
+  percent: '{{percent}}%',
   checkFields: 'Check the fields marked in red.',
-  draftKept: 'Your draft is kept.',
+  failed: '{{reason}} Nothing you entered is lost.',
   draftNotStored:
     'This device is out of space, so the draft will be lost if you close the app.',
   published: 'Your item is published',

@@ -17,7 +17,7 @@ export const chat: typeof english = {
   today: 'Hoy',
   yesterday: 'Ayer',
   pending: 'Pendiente',
-  notSent: 'No enviado',
+  notSent: 'No enviado. {{reason}}',
   discard: 'Descartar',
   notStored: 'No queda espacio en el dispositivo: el mensaje no se ha enviado.',
   reserve: 'Reservar para esta persona',

@@ -1,7 +1,6 @@
 import type { items as english } from '../en/items';
 
 export const items: typeof english = {
-  near: 'Cerca de {{area}}',
   gone: 'Lo han retirado, o el enlace no es correcto.',
   browse: 'Ver otros objetos',
   photoOf: 'Foto {{position}} de {{total}}',

@@ -36,8 +36,9 @@ export const posting: typeof english = {
   instructionsExample: 'Dirección, portal, piso',
   publish: 'Publicar',
   uploading: 'Subiendo fotos',
+  percent: '{{percent}}\u00a0%',
   checkFields: 'Revisa los campos marcados en rojo.',
-  draftKept: 'Tu borrador sigue guardado.',
+  failed: '{{reason}} No se ha perdido nada de lo que has escrito.',
   draftNotStored:
     'No queda espacio en el dispositivo: el borrador se perderá si cierras la aplicación.',
   published: 'Tu objeto ya está publicado',

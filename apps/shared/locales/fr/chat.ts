@@ -18,7 +18,7 @@ export const chat: typeof english = {
   today: 'Aujourd’hui',
   yesterday: 'Hier',
   pending: 'En attente',
-  notSent: 'Non envoyé',
+  notSent: 'Non envoyé. {{reason}}',
   discard: 'Supprimer',
   notStored:
     'Cet appareil manque d’espace\u00a0: le message n’a pas été envoyé.',

@@ -1,7 +1,6 @@
 import type { items as english } from '../en/items';
 
 export const items: typeof english = {
-  near: 'Près de {{area}}',
   gone: 'Il a été retiré, ou le lien est incorrect.',
   browse: 'Voir d’autres objets',
   photoOf: 'Photo {{position}} sur {{total}}',

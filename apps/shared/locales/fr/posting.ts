@@ -39,8 +39,9 @@ export const posting: typeof english = {
   instructionsExample: 'Adresse, code, étage',
   publish: 'Publier',
   uploading: 'Envoi des photos',
+  percent: '{{percent}}\u00a0%',
   checkFields: 'Vérifiez les champs signalés en rouge.',
-  draftKept: 'Votre brouillon est conservé.',
+  failed: '{{reason}} Votre saisie est conservée.',
   draftNotStored:
     'Cet appareil manque d’espace\u00a0: le brouillon sera perdu si vous fermez l’application.',
   published: 'Votre objet est publié',

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '@item-sharing/shared/contexts';
+import type { Conversation } from '@item-sharing/shared/schemas';
+
+export function useLastMessageText({ lastMessage }: Conversation): string {
+  const { t } = useTranslation();
+  const account = useAccount();
+  if (!lastMessage) return t('chat.noMessages');
+  return lastMessage.senderId === account.id
+    ? t('chat.fromYou', { text: lastMessage.text })
+    : lastMessage.text;
+}

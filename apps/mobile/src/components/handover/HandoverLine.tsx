@@ -1,0 +1,46 @@
+import { faBookmark } from '@fortawesome/free-solid-svg-icons/faBookmark';
+import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Words } from '@item-sharing/shared/components';
+import { SPACE } from '@item-sharing/shared/constants';
+import { useAccount } from '@item-sharing/shared/contexts';
+import { useWording } from '@item-sharing/shared/hooks';
+import type { ItemState } from '@item-sharing/shared/rules';
+import type { Person } from '@item-sharing/shared/schemas';
+
+interface Props {
+  state: ItemState;
+  /** Left out when the viewer may not know who it is. */
+  recipient?: Person | null;
+}
+
+/** Says for whom an item is reserved, or to whom it was given. */
+export function HandoverLine({ state, recipient }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const { nameOf } = useWording();
+  const account = useAccount();
+  if (state !== 'reserved' && state !== 'given') return null;
+
+  const stage = state === 'reserved' ? 'reservedFor' : 'givenTo';
+  const isViewer = recipient?.id === account.id;
+  return (
+    <View role="status" style={styles.line}>
+      <Icon
+        icon={state === 'reserved' ? faBookmark : faCircleCheck}
+        tone={isViewer ? 'success' : 'muted'}
+      />
+      <Words strong tone={isViewer ? 'success' : 'text'} style={styles.text}>
+        {recipient && !isViewer
+          ? t(`items.standing.${stage}`, { name: nameOf(recipient) })
+          : t(`items.standing.${stage}${isViewer ? 'You' : 'Other'}`)}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton, useToasts } from '@item-sharing/shared/components';
+import { SPACE } from '@item-sharing/shared/constants';
+import { useUnreserve } from '@item-sharing/shared/hooks';
+import type { ItemSummary, Person } from '@item-sharing/shared/schemas';
+import { GiveDialog } from '../badges/GiveDialog';
+
+interface Props {
+  item: ItemSummary;
+  recipient?: Person | null;
+}
+
+/** The giver's two ways out of a reservation. It stays mounted, so that its dialog outlives the reservation. */
+export function RecipientActions({ item, recipient }: Props): ReactElement {
+  const { t } = useTranslation();
+  const toasts = useToasts();
+  const unreserve = useUnreserve(item.id);
+  // Held from the tap on, so that the gift goes to the person whom the giver saw.
+  const [givingTo, setGivingTo] = useState<Person | null>(null);
+
+  const cancel = (): void =>
+    unreserve.mutate(undefined, {
+      onError: error => toasts.failure(error, cancel),
+    });
+
+  return (
+    <>
+      {item.state === 'reserved' && recipient && (
+        <View style={styles.row}>
+          <ActionButton
+            kind="outlined"
+            label={t('items.unreserve')}
+            busy={unreserve.isPending}
+            onPress={cancel}
+            style={styles.button}
+          />
+          <ActionButton
+            label={t('items.give')}
+            onPress={() => setGivingTo(recipient)}
+            style={styles.button}
+          />
+        </View>
+      )}
+      {givingTo && (
+        <GiveDialog
+          item={item}
+          recipient={givingTo}
+          onClose={() => setGivingTo(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACE.tight },
+  button: { flex: 1 },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dialog, Words } from '@item-sharing/shared/components';
+
+interface Props {
+  of: 'Draft' | 'Changes';
+  onKeep: () => void;
+  onDiscard: () => void;
+}
+
+export function DiscardDialog({ of, onKeep, onDiscard }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      title={t(`posting.discard${of}Title`)}
+      closeLabel={t('posting.keepEditing')}
+      onClose={onKeep}
+      action={{
+        kind: 'danger',
+        label: t('posting.discard'),
+        onPress: onDiscard,
+      }}
+    >
+      <Words>{t(`posting.discard${of}Detail`)}</Words>
+    </Dialog>
+  );
+}

@@ -1,0 +1,144 @@
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import {
+  ActionButton,
+  ChipChoice,
+  ProgressBar,
+  TextField,
+  useToasts,
+  Words,
+  type TextFieldProps,
+} from '@item-sharing/shared/components';
+import { CATEGORY_ICONS, SPACE } from '@item-sharing/shared/constants';
+import { CATEGORIES } from '@item-sharing/shared/rules';
+import type { ItemFields, TextFieldName } from '@item-sharing/shared/services';
+import { ScrollingScreen } from '../ScreenFrame';
+import { PhotoField } from './PhotoField';
+import { useFieldProblems } from './useFieldProblems';
+import type { Submission } from './useSubmission';
+
+interface Props {
+  fields: ItemFields;
+  onChange: (change: (fields: ItemFields) => Partial<ItemFields>) => void;
+  submission: Submission;
+  heading?: ReactNode;
+  /** Draws the location, given what is wrong with it. */
+  renderLocation: (problem?: string) => ReactNode;
+  hasLocation: boolean;
+}
+
+/** The form of Post and Edit. */
+export function ItemForm({
+  fields,
+  onChange,
+  submission,
+  heading,
+  renderLocation,
+  hasLocation,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const toasts = useToasts();
+  const page = useRef<ScrollView>(null);
+  const [isPicking, setIsPicking] = useState(false);
+  const { problems, reveal } = useFieldProblems(fields, hasLocation);
+  const { progress, failure } = submission;
+  const isBusy = progress !== null;
+
+  const submit = (): void => {
+    const found = reveal();
+    const { category } = fields;
+    if (category && !Object.values(found).some(Boolean))
+      return submission.run({ ...fields, category });
+    toasts.problem(t('posting.checkFields'));
+    if (found.photos || found.title || found.category)
+      page.current?.scrollTo({ y: 0 });
+  };
+  const textField = (name: TextFieldName): Omit<TextFieldProps, 'label'> => ({
+    value: fields[name],
+    onChangeText: text => onChange(() => ({ [name]: text })),
+    counted: name,
+    error: problems[name],
+    readOnly: isBusy,
+  });
+
+  return (
+    <ScrollingScreen
+      ref={page}
+      // Progress and failures appear above the button, and would push it out of sight.
+      onContentSizeChange={() =>
+        (isBusy || failure) && page.current?.scrollToEnd()
+      }
+    >
+      {heading}
+      <PhotoField
+        photos={fields.photos}
+        onChange={change =>
+          onChange(({ photos }) => ({ photos: change(photos) }))
+        }
+        error={problems.photos}
+        isPicking={isPicking}
+        onPicking={setIsPicking}
+      />
+      <TextField
+        label={t('posting.title')}
+        placeholder={t('posting.titleExample')}
+        {...textField('title')}
+      />
+      <ChipChoice
+        label={t('posting.category')}
+        choices={CATEGORIES.map(value => ({
+          value,
+          label: t(`common.categories.${value}`),
+          icon: CATEGORY_ICONS[value],
+        }))}
+        value={fields.category}
+        onChange={category => onChange(() => ({ category }))}
+        error={problems.category}
+      />
+      <TextField
+        multiline
+        label={t('posting.description')}
+        placeholder={t('posting.descriptionExample')}
+        {...textField('description')}
+      />
+      {renderLocation(problems.location)}
+      <TextField
+        label={t('items.availability')}
+        placeholder={t('posting.availabilityExample')}
+        {...textField('availability')}
+      />
+      <TextField
+        multiline
+        label={t('items.instructions')}
+        placeholder={t('posting.instructionsExample')}
+        hint={t('items.instructionsForOwner')}
+        {...textField('pickupInstructions')}
+      />
+      <View style={styles.foot}>
+        {isBusy && (
+          <ProgressBar
+            label={t('posting.uploading')}
+            reading={t('posting.percent', {
+              percent: Math.round(progress * 100),
+            })}
+            fraction={progress}
+          />
+        )}
+        {failure && (
+          <Words tone="error" role="alert">
+            {failure}
+          </Words>
+        )}
+        <ActionButton
+          label={submission.label}
+          busy={isBusy}
+          disabled={isPicking}
+          onPress={submit}
+        />
+      </View>
+    </ScrollingScreen>
+  );
+}
+
+const styles = StyleSheet.create({ foot: { gap: SPACE.gap } });

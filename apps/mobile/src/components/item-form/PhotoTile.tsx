@@ -1,0 +1,98 @@
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import { Tappable, Words } from '@item-sharing/shared/components';
+import { CORNER, SIZE, SPACE } from '@item-sharing/shared/constants';
+import { usePalette } from '@item-sharing/shared/contexts';
+import { OverlayButton } from '../photos/PhotoOverlay';
+
+interface Props {
+  uri: string;
+  /** From 1. The first is the cover. */
+  position: number;
+  total: number;
+  onRemove: () => void;
+  onMakeCover: () => void;
+  onUnreadable: () => void;
+}
+
+export function PhotoTile({
+  uri,
+  position,
+  total,
+  onRemove,
+  onMakeCover,
+  onUnreadable,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const colors = usePalette();
+  const isCover = position === 1;
+  const tag = (
+    <View
+      style={[
+        styles.tag,
+        { backgroundColor: isCover ? colors.primary : colors.raised },
+      ]}
+    >
+      <Words
+        size="fine"
+        tone={isCover ? 'onPrimary' : 'text'}
+        strong
+        numberOfLines={1}
+      >
+        {t(isCover ? 'posting.cover' : 'posting.makeCover')}
+      </Words>
+    </View>
+  );
+  return (
+    <View style={[styles.tile, { backgroundColor: colors.surface }]}>
+      <Image
+        accessible
+        aria-label={t('items.photoOf', { position, total })}
+        source={{ uri }}
+        onError={onUnreadable}
+        style={StyleSheet.absoluteFill}
+      />
+      {isCover ? (
+        <View style={styles.foot}>{tag}</View>
+      ) : (
+        <Tappable
+          aria-label={t('posting.makeCoverOf', { position })}
+          onPress={onMakeCover}
+          style={styles.foot}
+        >
+          {tag}
+        </Tappable>
+      )}
+      <OverlayButton
+        icon={faXmark}
+        label={t('posting.removePhoto', { position })}
+        onPress={onRemove}
+        style={styles.remove}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    borderRadius: CORNER.card,
+    overflow: 'hidden',
+  },
+  foot: {
+    minHeight: SIZE.touch,
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    padding: SPACE.hair,
+  },
+  tag: {
+    maxWidth: '100%',
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: CORNER.control,
+  },
+  remove: { top: -2, right: -2 },
+});

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWording } from '@item-sharing/shared/hooks';
+import { LIMITS, textProblem } from '@item-sharing/shared/rules';
+import { TEXT_FIELDS, type ItemFields } from '@item-sharing/shared/services';
+
+type Problems = Partial<Record<keyof ItemFields | 'location', string>>;
+
+interface FieldProblems {
+  /** A text that is too long shows at once. What is merely missing waits for `reveal`. */
+  problems: Problems;
+  reveal: () => Problems;
+}
+
+export function useFieldProblems(
+  fields: ItemFields,
+  hasLocation: boolean,
+): FieldProblems {
+  const { t } = useTranslation();
+  const { lengthProblem } = useWording();
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  const all: Problems = {
+    photos:
+      fields.photos.length < LIMITS.photosPerItem.min
+        ? t('failures.photo_count')
+        : undefined,
+    category: fields.category ? undefined : t('posting.categoryMissing'),
+    location: hasLocation ? undefined : t('posting.locationMissing'),
+  };
+  const early: Problems = {};
+  for (const name of TEXT_FIELDS) {
+    all[name] = lengthProblem(name, fields[name]);
+    if (textProblem(name, fields[name]) === 'text_too_long')
+      early[name] = all[name];
+  }
+
+  return {
+    problems: isRevealed ? all : early,
+    reveal: () => {
+      setIsRevealed(true);
+      return all;
+    },
+  };
+}

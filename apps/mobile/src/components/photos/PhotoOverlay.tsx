@@ -1,0 +1,114 @@
+import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Icon,
+  Tappable,
+  Words,
+  type IconDefinition,
+} from '@item-sharing/shared/components';
+import { CORNER, SIZE, SPACE } from '@item-sharing/shared/constants';
+import { usePalette } from '@item-sharing/shared/contexts';
+
+interface ButtonProps {
+  icon: IconDefinition;
+  label: string;
+  onPress: () => void;
+  style: StyleProp<ViewStyle>;
+}
+
+/** A round button that stays legible over any photo. */
+export function OverlayButton({
+  icon,
+  label,
+  onPress,
+  style,
+}: ButtonProps): ReactElement {
+  const colors = usePalette();
+  return (
+    <Tappable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.target, style]}
+    >
+      <View style={[styles.disc, { backgroundColor: colors.scrim }]}>
+        <Icon icon={icon} size={14} tone="onScrim" />
+      </View>
+    </Tappable>
+  );
+}
+
+interface Position {
+  index: number;
+  count: number;
+}
+
+/** For those who cannot swipe. They wrap around, so that the focused one never vanishes. */
+export function PhotoArrows({
+  index,
+  count,
+  onShow,
+}: Position & { onShow: (index: number) => void }): ReactElement | null {
+  const { t } = useTranslation();
+  if (count < 2) return null;
+  return (
+    <>
+      <OverlayButton
+        icon={faChevronLeft}
+        label={t('items.previousPhoto')}
+        onPress={() => onShow((index + count - 1) % count)}
+        style={[styles.arrow, styles.previous]}
+      />
+      <OverlayButton
+        icon={faChevronRight}
+        label={t('items.nextPhoto')}
+        onPress={() => onShow((index + 1) % count)}
+        style={[styles.arrow, styles.next]}
+      />
+    </>
+  );
+}
+
+export function PhotoCounter({ index, count }: Position): ReactElement | null {
+  const colors = usePalette();
+  if (count < 2) return null;
+  return (
+    <View style={[styles.counter, { backgroundColor: colors.raised }]}>
+      <Words
+        size="fine"
+        strong
+        aria-live="polite"
+      >{`${index + 1} / ${count}`}</Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    position: 'absolute',
+    width: SIZE.touch,
+    height: SIZE.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disc: {
+    width: 30,
+    height: 30,
+    borderRadius: 15,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  arrow: { top: '50%', marginTop: -SIZE.touch / 2 },
+  previous: { left: SPACE.hair },
+  next: { right: SPACE.hair },
+  counter: {
+    position: 'absolute',
+    right: SPACE.gap,
+    bottom: SPACE.gap,
+    paddingHorizontal: 10,
+    paddingVertical: SPACE.hair,
+    borderRadius: CORNER.card,
+  },
+});

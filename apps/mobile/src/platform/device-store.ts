@@ -1,0 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { DeviceStore } from '@item-sharing/shared/services';
+
+export const DEVICE_STORE: DeviceStore = AsyncStorage;

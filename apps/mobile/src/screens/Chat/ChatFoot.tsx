@@ -1,0 +1,97 @@
+import { faArrowUp } from '@fortawesome/free-solid-svg-icons/faArrowUp';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, TextField, Words } from '@item-sharing/shared/components';
+import { SIZE, SPACE } from '@item-sharing/shared/constants';
+import { useAccount, usePalette } from '@item-sharing/shared/contexts';
+import { useWording } from '@item-sharing/shared/hooks';
+import type { Conversation } from '@item-sharing/shared/schemas';
+import { useClearance } from '../../components/useClearance';
+import { messageInputProps } from '../../platform/message-input';
+import { useComposer } from './useComposer';
+
+/** The field to write in, or the reason why there is none. */
+export function ChatFoot({
+  conversation,
+}: {
+  conversation: Conversation;
+}): ReactElement {
+  const { t } = useTranslation();
+  const colors = usePalette();
+  const { bottom } = useClearance();
+  const isSuspended = useAccount().status === 'suspended';
+  return (
+    <View
+      style={[
+        styles.foot,
+        {
+          borderColor: colors.divider,
+          paddingBottom: Math.max(bottom, SPACE.tight),
+        },
+      ]}
+    >
+      {isSuspended || conversation.readOnly ? (
+        <Words tone="muted" centred style={styles.closed}>
+          {t(
+            isSuspended
+              ? 'failures.account_suspended'
+              : 'failures.conversation_read_only',
+          )}
+        </Words>
+      ) : (
+        <Composer conversationId={conversation.id} />
+      )}
+    </View>
+  );
+}
+
+function Composer({
+  conversationId,
+}: {
+  conversationId: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const colors = usePalette();
+  const { lengthProblem } = useWording();
+  const { text, type, canSend, send } = useComposer(conversationId);
+  const input = messageInputProps(send);
+  return (
+    <View style={styles.composer}>
+      <View style={styles.field}>
+        <TextField
+          {...input}
+          label={t('chat.message')}
+          hideLabel
+          placeholder={t('chat.message')}
+          multiline
+          value={text}
+          onChangeText={type}
+          error={text.trim() ? lengthProblem('message', text) : undefined}
+          style={[styles.input, input.style]}
+        />
+      </View>
+      <IconButton
+        icon={faArrowUp}
+        tone="onPrimary"
+        label={t('chat.send')}
+        disabled={!canSend}
+        onPress={send}
+        style={[styles.send, { backgroundColor: colors.primary }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: {
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: SPACE.tight,
+    borderTopWidth: 1,
+  },
+  closed: { paddingVertical: SPACE.tight },
+  composer: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.tight },
+  field: { flex: 1 },
+  input: { minHeight: SIZE.touch, maxHeight: 120, paddingVertical: SPACE.gap },
+  send: { borderRadius: SIZE.touch / 2, marginBottom: 1 },
+});

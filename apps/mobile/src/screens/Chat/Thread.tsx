@@ -1,0 +1,116 @@
+import { faComments } from '@fortawesome/free-solid-svg-icons/faComments';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { Notice, QueryFallback, Words } from '@item-sharing/shared/components';
+import { SPACE } from '@item-sharing/shared/constants';
+import { useAccount } from '@item-sharing/shared/contexts';
+import { useUnsentMessages } from '@item-sharing/shared/contexts/ChatContext';
+import { useWording, type PagedQuery } from '@item-sharing/shared/hooks';
+import type { Conversation, Message } from '@item-sharing/shared/schemas';
+import { useChatTimes } from '../../components/chat/useChatTimes';
+import { Bubble } from './Bubble';
+import { threadRows, type ThreadRow } from './thread-rows';
+import { UnsentBubble } from './UnsentBubble';
+
+interface Props {
+  conversation: Conversation;
+  query: PagedQuery<Message>;
+}
+
+export function Thread({ conversation, query }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { nameOf } = useWording();
+  const account = useAccount();
+  const times = useChatTimes();
+  const outbox = useUnsentMessages();
+  const list = useRef<FlatList<ThreadRow>>(null);
+  const unsent = useMemo(
+    () =>
+      outbox.filter(({ conversationId }) => conversationId === conversation.id),
+    [outbox, conversation.id],
+  );
+  const rows = useMemo(
+    () => threadRows(query.data ?? [], unsent, account.id),
+    [query.data, unsent, account.id],
+  );
+
+  // Writing a message brings its sender back to the foot of the thread.
+  const lastWritten = unsent.at(-1)?.clientId;
+  useEffect(() => {
+    if (lastWritten) list.current?.scrollToOffset({ offset: 0 });
+  }, [lastWritten]);
+
+  if (rows.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={styles.empty}>
+        {query.data ? (
+          <Notice
+            icon={faComments}
+            title={t('chat.noMessages')}
+            detail={
+              conversation.readOnly ? undefined : t('chat.firstMessageHint')
+            }
+          />
+        ) : (
+          <QueryFallback query={query} />
+        )}
+      </ScrollView>
+    );
+  }
+
+  const renderRow = ({ item: row }: { item: ThreadRow }): ReactElement => {
+    if (row.kind === 'unsent') return <UnsentBubble message={row.message} />;
+    const { text, sentAt, senderId } = row.message;
+    return (
+      <View>
+        {row.opensDay && (
+          <Words size="fine" tone="muted" strong centred style={styles.day}>
+            {times.day(sentAt)}
+          </Words>
+        )}
+        <Bubble
+          text={text}
+          from={
+            senderId === account.id ? undefined : nameOf(conversation.otherUser)
+          }
+          note={row.endsRun ? times.clock(sentAt) : undefined}
+        />
+      </View>
+    );
+  };
+  const loadOlder = (): void => {
+    if (query.hasNextPage && !query.isFetchNextPageError)
+      void query.fetchNextPage({ cancelRefetch: false });
+  };
+  const older = {
+    error: query.error,
+    isFetching: query.isFetching,
+    refetch: query.fetchNextPage,
+  };
+
+  return (
+    <FlatList
+      ref={list}
+      inverted
+      role="log"
+      aria-label={t('chat.messages')}
+      tabIndex={0}
+      data={rows}
+      renderItem={renderRow}
+      initialNumToRender={30}
+      onEndReached={loadOlder}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListFooterComponent={
+        query.hasNextPage ? <QueryFallback query={older} /> : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1 },
+  content: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.tight },
+  day: { paddingVertical: SPACE.gap },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton, Words } from '@item-sharing/shared/components';
+import { SPACE } from '@item-sharing/shared/constants';
+import { useOutbox } from '@item-sharing/shared/contexts/ChatContext';
+import type { UnsentMessage } from '@item-sharing/shared/services';
+import { Bubble } from './Bubble';
+
+export function UnsentBubble({
+  message,
+}: {
+  message: UnsentMessage;
+}): ReactElement {
+  const { t } = useTranslation();
+  const outbox = useOutbox();
+  const { clientId, text, refusal } = message;
+  return (
+    <View>
+      <Bubble
+        text={text}
+        isUnsent
+        note={refusal ? undefined : t('chat.pending')}
+      />
+      {refusal && (
+        <>
+          <Words size="small" tone="error" role="alert" style={styles.reason}>
+            {t('chat.notSent', { reason: t(`failures.${refusal}`) })}
+          </Words>
+          <View style={styles.choices}>
+            <ActionButton
+              kind="plain"
+              label={t('chat.discard')}
+              onPress={() => void outbox.remove(clientId)}
+            />
+            <ActionButton
+              kind="plain"
+              label={t('common.retry')}
+              onPress={() => void outbox.retry(clientId)}
+            />
+          </View>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  reason: { textAlign: 'right', paddingTop: SPACE.hair },
+  choices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+  },
+});

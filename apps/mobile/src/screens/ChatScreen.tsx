@@ -1,0 +1,67 @@
+import { faComments } from '@fortawesome/free-solid-svg-icons/faComments';
+import { useLayoutEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionButton,
+  Notice,
+  OfflineBanner,
+  QueryFallback,
+} from '@item-sharing/shared/components';
+import {
+  useConversation,
+  useMessages,
+  useWording,
+} from '@item-sharing/shared/hooks';
+import { ScreenFrame } from '../components/ScreenFrame';
+import type { StackScreen } from '../navigation/routes';
+import { ChatFoot } from './Chat/ChatFoot';
+import { ChatTitle } from './Chat/ChatTitle';
+import { ItemHeader } from './Chat/ItemHeader';
+import { Thread } from './Chat/Thread';
+import { useReadReceipts } from './Chat/useReadReceipts';
+
+export function ChatScreen({
+  route,
+  navigation,
+}: StackScreen<'Chat'>): ReactElement {
+  const { conversationId } = route.params;
+  const { t } = useTranslation();
+  const { nameOf } = useWording();
+  const query = useConversation(conversationId);
+  const messages = useMessages(conversationId);
+  const conversation = query.data;
+  const otherUser = conversation?.otherUser;
+
+  useReadReceipts(
+    conversationId,
+    messages.data?.find(({ senderId }) => senderId === otherUser?.id)?.id,
+  );
+
+  useLayoutEffect(() => {
+    if (otherUser)
+      navigation.setOptions({
+        title: nameOf(otherUser),
+        headerTitle: () => <ChatTitle person={otherUser} />,
+      });
+  }, [navigation, otherUser, nameOf]);
+
+  if (conversation === null) {
+    return (
+      <Notice icon={faComments} title={t('chat.gone')}>
+        <ActionButton
+          label={t('common.tabs.chats')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Chats' })}
+        />
+      </Notice>
+    );
+  }
+  if (!conversation) return <QueryFallback query={query} />;
+  return (
+    <ScreenFrame>
+      <ItemHeader conversation={conversation} />
+      <OfflineBanner error={query.error} />
+      <Thread conversation={conversation} query={messages} />
+      <ChatFoot conversation={conversation} />
+    </ScreenFrame>
+  );
+}

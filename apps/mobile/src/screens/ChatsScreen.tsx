@@ -1,0 +1,58 @@
+import { faComments } from '@fortawesome/free-solid-svg-icons/faComments';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  ActionButton,
+  Notice,
+  OfflineBanner,
+} from '@item-sharing/shared/components';
+import { SPACE } from '@item-sharing/shared/constants';
+import { useConversations } from '@item-sharing/shared/hooks';
+import { PagedList } from '../components/PagedList';
+import { PageTitle, ScreenFrame } from '../components/ScreenFrame';
+import { ConversationRow } from './Chats/ConversationRow';
+
+export function ChatsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useConversations();
+  return (
+    <ScreenFrame>
+      <View style={styles.title}>
+        <PageTitle title={t('common.tabs.chats')} />
+      </View>
+      {query.data && <OfflineBanner error={query.error} />}
+      <PagedList
+        query={query}
+        renderItem={({ item }) => (
+          <ConversationRow
+            conversation={item}
+            onOpen={() =>
+              navigation.navigate('Chat', { conversationId: item.id })
+            }
+          />
+        )}
+        empty={
+          <Notice
+            icon={faComments}
+            title={t('chat.emptyTitle')}
+            detail={t('chat.emptyDetail')}
+          >
+            <ActionButton
+              label={t('chat.findItem')}
+              onPress={() =>
+                navigation.navigate('Tabs', { screen: 'Discover' })
+              }
+            />
+          </Notice>
+        }
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.tight },
+});

@@ -1,0 +1,78 @@
+import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Icon,
+  StateTag,
+  Words,
+  type IconDefinition,
+} from '@item-sharing/shared/components';
+import { useAgeText } from '@item-sharing/shared/components/items';
+import { CATEGORY_ICONS, SPACE } from '@item-sharing/shared/constants';
+import type { ItemSummary, Person } from '@item-sharing/shared/schemas';
+import { HandoverLine } from '../../components/handover/HandoverLine';
+
+interface Props {
+  item: ItemSummary;
+  recipient?: Person | null;
+}
+
+export function ItemHeading({ item, recipient }: Props): ReactElement {
+  const { t } = useTranslation();
+  const ageText = useAgeText();
+  return (
+    <View style={styles.heading}>
+      <Words size="title">{item.title}</Words>
+      <View style={styles.facts}>
+        <StateTag state={item.state} />
+        <Fact
+          icon={CATEGORY_ICONS[item.category]}
+          text={t(`common.categories.${item.category}`)}
+        />
+        <Fact icon={faClock} text={ageText(item.createdAt)} />
+        <Fact
+          icon={faLocationDot}
+          text={t('distance.near', { area: item.areaLabel })}
+        />
+      </View>
+      {recipient && <HandoverLine state={item.state} recipient={recipient} />}
+    </View>
+  );
+}
+
+function Fact({
+  icon,
+  text,
+}: {
+  icon: IconDefinition;
+  text: string;
+}): ReactElement {
+  return (
+    <View style={styles.fact}>
+      <Icon icon={icon} size={13} tone="muted" />
+      <Words size="small" tone="muted" style={styles.factText}>
+        {text}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: SPACE.gap },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.gap,
+    rowGap: SPACE.tight,
+  },
+  fact: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+  factText: { flexShrink: 1 },
+});

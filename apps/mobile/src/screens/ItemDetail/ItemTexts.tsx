@@ -1,0 +1,84 @@
+import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FrostedCard, Icon, Words } from '@item-sharing/shared/components';
+import { SPACE } from '@item-sharing/shared/constants';
+import { useAccount } from '@item-sharing/shared/contexts';
+import type { Item } from '@item-sharing/shared/schemas';
+
+/** What the giver wrote. The recipient has come for the instructions, so they get them first. */
+export function ItemTexts({ item }: { item: Item }): ReactElement {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { description, availability, pickupInstructions } = item;
+  return (
+    <>
+      {item.reservedForId === account.id && (
+        <Instructions
+          text={pickupInstructions}
+          note={t('items.instructionsForRecipient')}
+        />
+      )}
+      {description !== '' && (
+        <Words size="row" selectable>
+          {description}
+        </Words>
+      )}
+      {availability !== '' && (
+        <View style={styles.section}>
+          <Words size="section">{t('items.availability')}</Words>
+          <Words selectable>{availability}</Words>
+        </View>
+      )}
+      {item.owner.id === account.id && Boolean(pickupInstructions) && (
+        <Instructions
+          text={pickupInstructions}
+          note={t('items.instructionsForOwner')}
+        />
+      )}
+    </>
+  );
+}
+
+/** `text` is undefined in a copy restored from the device's cache, which never holds it. */
+function Instructions({
+  text,
+  note,
+}: {
+  text?: string;
+  note: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FrostedCard title={t('items.instructions')}>
+      {text ? (
+        <>
+          <Words size="row" selectable>
+            {text}
+          </Words>
+          <View style={styles.note}>
+            <Icon icon={faLock} size={12} tone="muted" />
+            <Words size="small" tone="muted" style={styles.noteText}>
+              {note}
+            </Words>
+          </View>
+        </>
+      ) : (
+        <Words tone="muted">
+          {t(
+            text === undefined
+              ? 'items.instructionsOffline'
+              : 'items.noInstructions',
+          )}
+        </Words>
+      )}
+    </FrostedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACE.hair },
+  note: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
+  noteText: { flex: 1 },
+});

@@ -1,0 +1,132 @@
+import { faCircle } from '@fortawesome/free-regular-svg-icons/faCircle';
+import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  ActionButton,
+  Avatar,
+  Dialog,
+  Icon,
+  QueryFallback,
+  Tappable,
+  Words,
+} from '@item-sharing/shared/components';
+import { SIZE, SPACE } from '@item-sharing/shared/constants';
+import {
+  useConversations,
+  useReserve,
+  useWording,
+} from '@item-sharing/shared/hooks';
+import type { Conversation } from '@item-sharing/shared/schemas';
+import { useLastMessageText } from '../../components/chat/useLastMessageText';
+
+/** Reserves an item for one of the people who asked for it. */
+export function RecipientDialog({
+  itemId,
+  onClose,
+}: {
+  itemId: string;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { failure } = useWording();
+  const query = useConversations(itemId);
+  const { mutate, isPending, error } = useReserve(itemId);
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const candidates = query.data?.filter(({ readOnly }) => !readOnly);
+  const hasCandidates = Boolean(candidates?.length);
+
+  const reserve = {
+    label: t('items.reserve'),
+    disabled: chosenId === null,
+    busy: isPending,
+    onPress: () => chosenId && mutate(chosenId, { onSuccess: onClose }),
+  };
+  return (
+    <Dialog
+      title={t('items.chooseRecipient')}
+      onClose={onClose}
+      action={hasCandidates ? reserve : undefined}
+      error={error ? failure(error) : undefined}
+    >
+      {candidates ? (
+        <Words tone="muted">
+          {t(hasCandidates ? 'items.recipientSees' : 'items.nobodyAsked')}
+        </Words>
+      ) : (
+        <QueryFallback query={query} />
+      )}
+      {hasCandidates && (
+        <View role="radiogroup" aria-label={t('items.chooseRecipient')}>
+          {candidates?.map(conversation => (
+            <Candidate
+              key={conversation.id}
+              conversation={conversation}
+              isChosen={conversation.otherUser.id === chosenId}
+              onChoose={setChosenId}
+            />
+          ))}
+        </View>
+      )}
+      {query.hasNextPage && (
+        <ActionButton
+          kind="plain"
+          label={t('items.showMore')}
+          busy={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
+    </Dialog>
+  );
+}
+
+interface CandidateProps {
+  conversation: Conversation;
+  isChosen: boolean;
+  onChoose: (userId: string) => void;
+}
+
+function Candidate({
+  conversation,
+  isChosen,
+  onChoose,
+}: CandidateProps): ReactElement {
+  const { nameOf } = useWording();
+  const lastMessage = useLastMessageText(conversation);
+  const { otherUser } = conversation;
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={isChosen}
+      onPress={() => onChoose(otherUser.id)}
+      style={styles.candidate}
+    >
+      <Avatar person={otherUser} />
+      <View style={styles.texts}>
+        <Words size="row" strong numberOfLines={1}>
+          {nameOf(otherUser)}
+        </Words>
+        <Words size="small" tone="muted" numberOfLines={1}>
+          {lastMessage}
+        </Words>
+      </View>
+      <Icon
+        icon={isChosen ? faCircleCheck : faCircle}
+        size={22}
+        tone={isChosen ? 'primary' : 'inputBorder'}
+      />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  candidate: {
+    minHeight: SIZE.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.gap,
+    paddingVertical: SPACE.tight,
+  },
+  texts: { flex: 1 },
+});

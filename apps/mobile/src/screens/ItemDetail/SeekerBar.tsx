@@ -1,0 +1,72 @@
+import { faHeart as faHollowHeart } from '@fortawesome/free-regular-svg-icons/faHeart';
+import { faComment } from '@fortawesome/free-solid-svg-icons/faComment';
+import { faHeart } from '@fortawesome/free-solid-svg-icons/faHeart';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  ActionButton,
+  IconButton,
+  useToasts,
+} from '@item-sharing/shared/components';
+import { CORNER, SIZE, SPACE } from '@item-sharing/shared/constants';
+import { useAccount, usePalette } from '@item-sharing/shared/contexts';
+import { useAskFor } from '@item-sharing/shared/hooks';
+import { OPEN_STATES } from '@item-sharing/shared/rules';
+import type { Item } from '@item-sharing/shared/schemas';
+import { HandoverLine } from '../../components/handover/HandoverLine';
+import { useFavourite } from './useFavourite';
+
+export function SeekerBar({ item }: { item: Item }): ReactElement {
+  const { t } = useTranslation();
+  const colors = usePalette();
+  const account = useAccount();
+  const toasts = useToasts();
+  const navigation = useNavigation();
+  const { isFavourite, toggle } = useFavourite(item);
+  const askFor = useAskFor(item.id);
+  const isRecipient = item.recipient?.id === account.id;
+
+  const openChat = (): void =>
+    askFor.mutate(undefined, {
+      onSuccess: ({ id }) =>
+        navigation.navigate('Chat', { conversationId: id }, { pop: true }),
+      onError: error => toasts.failure(error, openChat),
+    });
+
+  return (
+    <View style={styles.bar}>
+      <IconButton
+        icon={isFavourite ? faHeart : faHollowHeart}
+        tone={isFavourite ? 'error' : 'text'}
+        label={t(isFavourite ? 'items.removeFavourite' : 'items.addFavourite')}
+        onPress={toggle}
+        style={[styles.heart, { borderColor: colors.inputBorder }]}
+      />
+      <View style={styles.main}>
+        {isRecipient || OPEN_STATES.includes(item.state) ? (
+          <ActionButton
+            icon={faComment}
+            label={t(isRecipient ? 'items.openChat' : 'items.ask')}
+            busy={askFor.isPending}
+            onPress={openChat}
+          />
+        ) : (
+          <HandoverLine state={item.state} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
+  heart: {
+    width: SIZE.button,
+    height: SIZE.button,
+    borderWidth: 1,
+    borderRadius: CORNER.control,
+  },
+  main: { flex: 1 },
+});

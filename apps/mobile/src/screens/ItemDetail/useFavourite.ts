@@ -1,0 +1,36 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useToasts } from '@item-sharing/shared/components';
+import { QUERY_ROOT } from '@item-sharing/shared/constants';
+import { useSession } from '@item-sharing/shared/contexts';
+import type { Item } from '@item-sharing/shared/schemas';
+import { setFavourite } from '@item-sharing/shared/services';
+
+/** The heart answers a tap at once, and goes back if the server does not follow. */
+export function useFavourite(item: Item): {
+  isFavourite: boolean;
+  toggle: () => void;
+} {
+  const session = useSession();
+  const cache = useQueryClient();
+  const toasts = useToasts();
+  const queryKey = [QUERY_ROOT.item, item.id];
+
+  const { mutate, isPending, variables } = useMutation({
+    // Quick taps reach the server in their order.
+    scope: { id: QUERY_ROOT.favourites },
+    mutationFn: (wanted: boolean) => setFavourite(session, item.id, wanted),
+    onSuccess: (_, isFavourite) => {
+      cache.setQueryData<Item | null>(
+        queryKey,
+        cached => cached && { ...cached, isFavourite },
+      );
+      void cache.invalidateQueries({ queryKey });
+      void cache.invalidateQueries({ queryKey: [QUERY_ROOT.favourites] });
+    },
+    onError: (error, wanted): void =>
+      toasts.failure(error, () => mutate(wanted)),
+  });
+
+  const isFavourite = isPending ? variables : item.isFavourite;
+  return { isFavourite, toggle: () => mutate(!isFavourite) };
+}

@@ -1,0 +1,104 @@
+import { faBoxOpen } from '@fortawesome/free-solid-svg-icons/faBoxOpen';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ActionButton,
+  Notice,
+  OfflineBanner,
+  QueryFallback,
+} from '@item-sharing/shared/components';
+import {
+  AreaCircle,
+  DistanceCard,
+} from '@item-sharing/shared/components/distance';
+import { SPACE } from '@item-sharing/shared/constants';
+import { useAccount, usePalette } from '@item-sharing/shared/contexts';
+import { useItem, useListedItem } from '@item-sharing/shared/hooks';
+import { OPEN_STATES } from '@item-sharing/shared/rules';
+import { useClearance } from '../components/useClearance';
+import type { StackScreen } from '../navigation/routes';
+import { GiverRow } from './ItemDetail/GiverRow';
+import { ItemHeading } from './ItemDetail/ItemHeading';
+import { ItemTexts } from './ItemDetail/ItemTexts';
+import { ListingActions } from './ItemDetail/ListingActions';
+import { OwnerBar } from './ItemDetail/OwnerBar';
+import { PhotoCarousel } from './ItemDetail/PhotoCarousel';
+import { SeekerBar } from './ItemDetail/SeekerBar';
+
+export function ItemDetailScreen({
+  route,
+  navigation,
+}: StackScreen<'ItemDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const colors = usePalette();
+  const account = useAccount();
+  const { bottom } = useClearance();
+  const query = useItem(route.params.itemId);
+  const listed = useListedItem(route.params.itemId);
+  const item = query.data;
+
+  if (item === null) {
+    return (
+      <Notice
+        icon={faBoxOpen}
+        title={t('common.noLongerAvailable')}
+        detail={t('items.gone')}
+      >
+        <ActionButton
+          label={t('items.browse')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Discover' })}
+        />
+      </Notice>
+    );
+  }
+  const summary = item ?? listed;
+  if (!summary) return <QueryFallback query={query} />;
+
+  const isOwn = summary.owner.id === account.id;
+  const isOpen = OPEN_STATES.includes(summary.state);
+  const bar = [styles.bar, { borderColor: colors.divider }];
+  return (
+    <View style={[styles.screen, { paddingBottom: bottom }]}>
+      <OfflineBanner error={query.error} />
+      <ScrollView>
+        <PhotoCarousel item={summary} photoUrls={item?.photoUrls} />
+        <View style={styles.content}>
+          <ItemHeading item={summary} recipient={item?.recipient} />
+          {item && isOwn && isOpen && <ListingActions itemId={item.id} />}
+          {item ? <ItemTexts item={item} /> : <QueryFallback query={query} />}
+          {isOwn ? (
+            <AreaCircle areaLabel={summary.areaLabel} />
+          ) : (
+            <DistanceCard item={summary} />
+          )}
+          <GiverRow giver={summary.owner} />
+        </View>
+      </ScrollView>
+      {item &&
+        (isOwn ? (
+          <View style={isOpen && bar}>
+            <OwnerBar item={item} />
+          </View>
+        ) : (
+          <View style={bar}>
+            <SeekerBar item={item} />
+          </View>
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: {
+    gap: SPACE.section,
+    padding: SPACE.gutter,
+    paddingBottom: SPACE.section,
+  },
+  bar: {
+    paddingHorizontal: SPACE.gutter,
+    paddingVertical: SPACE.tight,
+    borderTopWidth: 1,
+  },
+});

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { v4 as uuid } from 'uuid';
+import { useToasts } from '@item-sharing/shared/components';
+import {
+  CallFailure,
+  publishDraft,
+  withPhotoKey,
+  type Draft,
+} from '@item-sharing/shared/services';
+import {
+  useSubmission,
+  type Submission,
+} from '../../components/item-form/useSubmission';
+import type { DraftState } from './useDraft';
+
+export function usePublishing(
+  { draft, update, clear }: DraftState,
+  spot: Draft['spot'],
+): Submission {
+  const { t } = useTranslation();
+  const toasts = useToasts();
+  const navigation = useNavigation();
+
+  return useSubmission({
+    label: t('posting.publish'),
+    send: async (session, fields, onProgress) => {
+      if (!spot) throw new CallFailure('location_required');
+      // Pinned now, so that a retry from the street does not move the item there.
+      await update(() => ({ spot }));
+      return publishDraft(
+        session,
+        { ...fields, clientId: draft.clientId, lat: spot.lat, lng: spot.lng },
+        {
+          onProgress,
+          onUploaded: (photoId, key) =>
+            void update(current => withPhotoKey(current, photoId, key)),
+          renewClientId: async () => {
+            const clientId = uuid();
+            await update(() => ({ clientId }));
+            return clientId;
+          },
+        },
+      );
+    },
+    onDone: item => {
+      clear();
+      toasts.success(t('posting.published'));
+      navigation.navigate('ItemDetail', { itemId: item.id });
+    },
+  });
+}

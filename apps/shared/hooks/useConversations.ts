@@ -1,0 +1,78 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryKey,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { QUERY_ROOT } from '../constants';
+import { useSession } from '../contexts';
+import type { Conversation, Message, Page } from '../schemas';
+import {
+  askForItem,
+  fetchConversation,
+  fetchConversations,
+  fetchMessages,
+  threadKey,
+} from '../services';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+
+const listKey = (itemId = 'all'): QueryKey => [
+  QUERY_ROOT.conversations,
+  'list',
+  itemId,
+];
+const conversationKey = (id: string): QueryKey => [
+  QUERY_ROOT.conversations,
+  'one',
+  id,
+];
+
+/** All of the user's conversations, or those about one item. */
+export function useConversations(itemId?: string): PagedQuery<Conversation> {
+  const session = useSession();
+  return usePagedQuery(listKey(itemId), cursor =>
+    fetchConversations(session, itemId, cursor),
+  );
+}
+
+/** Starts from its row in the list, so that a chat opens at once, and offline too. */
+export function useConversation(
+  id: string,
+): UseQueryResult<Conversation | null> {
+  const session = useSession();
+  const cache = useQueryClient();
+  return useQuery({
+    queryKey: conversationKey(id),
+    queryFn: () => fetchConversation(session, id),
+    initialData: () =>
+      cache
+        .getQueryData<InfiniteData<Page<Conversation>>>(listKey())
+        ?.pages.flatMap(page => page.data)
+        .find(conversation => conversation.id === id),
+  });
+}
+
+/** Newest first. */
+export function useMessages(conversationId: string): PagedQuery<Message> {
+  const session = useSession();
+  return usePagedQuery(threadKey(conversationId), cursor =>
+    fetchMessages(session, conversationId, cursor),
+  );
+}
+
+export function useAskFor(
+  itemId: string,
+): UseMutationResult<Conversation, Error, void> {
+  const session = useSession();
+  const cache = useQueryClient();
+  return useMutation({
+    mutationFn: () => askForItem(session, itemId),
+    onSuccess: conversation => {
+      cache.setQueryData(conversationKey(conversation.id), conversation);
+      void cache.invalidateQueries({ queryKey: listKey() });
+    },
+  });
+}

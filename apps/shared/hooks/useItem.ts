@@ -1,0 +1,46 @@
+import {
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { QUERY_ROOT } from '../constants';
+import { useSession } from '../contexts';
+import type { Conversation, Item, ItemSummary, Page } from '../schemas';
+import { fetchItem } from '../services';
+
+/** `data` is null once the item is gone. */
+export function useItem(itemId: string): UseQueryResult<Item | null> {
+  const session = useSession();
+  return useQuery({
+    queryKey: [QUERY_ROOT.item, itemId],
+    queryFn: () => fetchItem(session, itemId),
+  });
+}
+
+const LISTS: unknown[] = [
+  QUERY_ROOT.feed,
+  QUERY_ROOT.ownItems,
+  QUERY_ROOT.collected,
+  QUERY_ROOT.favourites,
+  QUERY_ROOT.conversations,
+];
+
+/** What a list has already told of an item, to show while its detail loads. */
+export function useListedItem(itemId: string): ItemSummary | undefined {
+  const cache = useQueryClient();
+  return useMemo(
+    () =>
+      cache
+        .getQueriesData<Partial<
+          InfiniteData<Page<ItemSummary | Conversation>>
+        > | null>({
+          predicate: ({ queryKey }) => LISTS.includes(queryKey[0]),
+        })
+        .flatMap(([, list]) => list?.pages?.flatMap(page => page.data) ?? [])
+        .map(row => ('item' in row ? row.item : row))
+        .find(item => item.id === itemId && item.title !== ''),
+    [cache, itemId],
+  );
+}

@@ -1,0 +1,114 @@
+import type { Category } from '../rules';
+import type { Item, ItemChanges } from '../schemas';
+import { uploadPhoto, type PickedPhoto } from './photo.service';
+import type { Session } from './session.service';
+
+export interface FormPhoto extends PickedPhoto {
+  id: string;
+  /** Set once the server has it. */
+  key?: string;
+}
+
+export const TEXT_FIELDS = [
+  'title',
+  'description',
+  'availability',
+  'pickupInstructions',
+] as const;
+export type TextFieldName = (typeof TEXT_FIELDS)[number];
+
+/** What Post and Edit have in common. */
+export interface ItemFields extends Record<TextFieldName, string> {
+  photos: FormPhoto[];
+  category: Category | null;
+}
+
+export type FilledFields = ItemFields & { category: Category };
+
+export interface UploadListener {
+  onProgress: (share: number) => void;
+  onUploaded: (photoId: string, key: string) => void;
+}
+
+/** Null unless the item is the owner's whole copy: one restored from the cache has lost its instructions. */
+export function fieldsOf(session: Session, item: Item): FilledFields | null {
+  const {
+    title,
+    description,
+    availability,
+    pickupInstructions,
+    category,
+    photoKeys,
+    photoUrls,
+  } = item;
+  if (pickupInstructions === undefined || !photoKeys) return null;
+  const photos = photoKeys.map((key, index) => ({
+    id: key,
+    key,
+    uri: session.urlOf(photoUrls[index] ?? ''),
+  }));
+  return {
+    title,
+    description,
+    availability,
+    pickupInstructions,
+    category,
+    photos,
+  };
+}
+
+/** Uploads the photos that the server lacks, and resolves to the body that describes the item. */
+export async function uploadFields(
+  session: Session,
+  fields: FilledFields,
+  listener: UploadListener,
+): Promise<Required<ItemChanges>> {
+  const {
+    photos,
+    title,
+    description,
+    availability,
+    pickupInstructions,
+    category,
+  } = fields;
+  const photoKeys: string[] = [];
+  for (const [index, photo] of photos.entries()) {
+    const report = (share: number): void =>
+      listener.onProgress((index + share) / photos.length);
+    const key = photo.key ?? (await uploadPhoto(session, photo, report)).key;
+    if (!photo.key) listener.onUploaded(photo.id, key);
+    report(1);
+    photoKeys.push(key);
+  }
+  return {
+    title,
+    description,
+    availability,
+    pickupInstructions,
+    category,
+    photoKeys,
+  };
+}
+
+export function withPhotoKey<Fields extends ItemFields>(
+  fields: Fields,
+  photoId: string,
+  key: string,
+): Fields {
+  return {
+    ...fields,
+    photos: fields.photos.map(photo =>
+      photo.id === photoId ? { ...photo, key } : photo,
+    ),
+  };
+}
+
+export function areSameFields(a: ItemFields, b: ItemFields): boolean {
+  const photosOf = ({ photos }: ItemFields): string =>
+    photos.map(photo => photo.id).join();
+  return (
+    a.category === b.category &&
+    photosOf(a) === photosOf(b) &&
+    TEXT_FIELDS.every(name => a[name].trim() === b[name].trim())
+  );
+}
