@@ -1,3 +1,4 @@
+export * from './badge.constants';
 export * from './category.constants';
 export * from './query.constants';
 export * from './theme.constants';
