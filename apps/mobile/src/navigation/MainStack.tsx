@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DarkTheme,
   DefaultTheme,
@@ -54,49 +53,47 @@ export function MainStack(): ReactElement {
           [options?.title, t('common.appName')].filter(Boolean).join(' · '),
       }}
     >
-      <BottomSheetModalProvider>
-        <Stack.Navigator
-          screenOptions={{
-            headerTitleAlign: 'center',
-            headerBackButtonDisplayMode: 'minimal',
-            headerBackTitle: t('common.back'),
-          }}
-        >
-          <Stack.Screen
-            name="Tabs"
-            component={MainTabs}
-            options={{ headerShown: false }}
-          />
-          <Stack.Screen
-            name="ItemDetail"
-            component={ItemDetailScreen}
-            getId={({ params }) => params.itemId}
-            options={{ title: t('common.screens.item') }}
-          />
-          <Stack.Screen
-            name="EditItem"
-            component={EditItemScreen}
-            options={{ title: t('common.screens.editItem') }}
-          />
-          <Stack.Screen
-            name="Chat"
-            component={ChatScreen}
-            getId={({ params }) => params.conversationId}
-            options={{ title: t('common.screens.chat') }}
-          />
-          <Stack.Screen
-            name="Impact"
-            component={ImpactScreen}
-            options={{ title: t('common.screens.impact') }}
-          />
-          <Stack.Screen
-            name="Settings"
-            component={SettingsScreen}
-            options={{ title: t('common.screens.settings') }}
-          />
-        </Stack.Navigator>
-        <BadgeCelebration />
-      </BottomSheetModalProvider>
+      <Stack.Navigator
+        screenOptions={{
+          headerTitleAlign: 'center',
+          headerBackButtonDisplayMode: 'minimal',
+          headerBackTitle: t('common.back'),
+        }}
+      >
+        <Stack.Screen
+          name="Tabs"
+          component={MainTabs}
+          options={{ headerShown: false }}
+        />
+        <Stack.Screen
+          name="ItemDetail"
+          component={ItemDetailScreen}
+          getId={({ params }) => params.itemId}
+          options={{ title: t('common.screens.item') }}
+        />
+        <Stack.Screen
+          name="EditItem"
+          component={EditItemScreen}
+          options={{ title: t('common.screens.editItem') }}
+        />
+        <Stack.Screen
+          name="Chat"
+          component={ChatScreen}
+          getId={({ params }) => params.conversationId}
+          options={{ title: t('common.screens.chat') }}
+        />
+        <Stack.Screen
+          name="Impact"
+          component={ImpactScreen}
+          options={{ title: t('common.screens.impact') }}
+        />
+        <Stack.Screen
+          name="Settings"
+          component={SettingsScreen}
+          options={{ title: t('common.screens.settings') }}
+        />
+      </Stack.Navigator>
+      <BadgeCelebration />
     </NavigationContainer>
   );
 }
