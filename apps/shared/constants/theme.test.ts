@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { BADGE_COLORS } from './badge.constants';
 import { PALETTES } from './theme.constants';
 
 function luminance(hex: string) {
@@ -44,6 +45,20 @@ describe.each(['light', 'dark'] as const)('the %s palette', scheme => {
       ).toBeGreaterThanOrEqual(4.5);
     }
   });
+
+  it.each(Object.entries(BADGE_COLORS))(
+    'keeps text readable in the colours of %s',
+    (_, { ink, wash }) => {
+      const pairs = [
+        [ink[scheme], colors.raised],
+        [ink[scheme], wash[scheme]],
+        [colors.muted, wash[scheme]],
+      ];
+      for (const [text, ground] of pairs) {
+        expect(contrast(text, ground)).toBeGreaterThanOrEqual(4.5);
+      }
+    },
+  );
 
   it('keeps text readable on filled controls', () => {
     expect(contrast(colors.onPrimary, colors.primary)).toBeGreaterThanOrEqual(
