@@ -3,7 +3,8 @@ export const PASSWORD_MIN_CHARACTERS = 8;
 export const PASSWORD_MAX_BYTES = 72;
 
 const EMAIL_MAX_LENGTH = 254;
-const EMAIL_SHAPE = /^[^\s@\p{Cc}]+@[^\s@.\p{Cc}]+(\.[^\s@.\p{Cc}]+)+$/u;
+const EMAIL_SHAPE =
+  /^[^\s@\p{Cc}\p{Cs}]+@[^\s@.\p{Cc}\p{Cs}]+(\.[^\s@.\p{Cc}\p{Cs}]+)+$/u;
 
 export function canonicalEmail(typed: string): string {
   return typed.trim().normalize('NFC').toLowerCase();
@@ -16,9 +17,15 @@ export function emailProblem(typed: string): 'email_invalid' | null {
     : 'email_invalid';
 }
 
+/** Keyboards differ in whether "é" is one code point or two. */
+export function canonicalPassword(typed: string): string {
+  return typed.normalize('NFC');
+}
+
 export type PasswordProblem = 'password_too_short' | 'password_too_long';
 
-export function passwordProblem(password: string): PasswordProblem | null {
+export function passwordProblem(typed: string): PasswordProblem | null {
+  const password = canonicalPassword(typed);
   if (Array.from(password).length < PASSWORD_MIN_CHARACTERS)
     return 'password_too_short';
   const bytes = new TextEncoder().encode(password).length;

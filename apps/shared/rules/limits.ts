@@ -1,6 +1,7 @@
 export const LIMITS = {
   openItemsPerUser: 20,
   messagesPerMinute: 30,
+  reportsToHide: 3,
   photosPerItem: { min: 1, max: 6 },
   photoLongSidePx: 1600,
   photoBytes: 2 * 1024 * 1024,

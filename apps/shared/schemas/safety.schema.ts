@@ -6,9 +6,15 @@ import { Item } from './item.schema';
 import { Account, Person } from './user.schema';
 
 export const NewReport = Type.Object({
-  targetType: oneOf(['item', 'user', 'message']),
+  targetType: oneOf(['item', 'user', 'message'] as const),
   targetId: Id,
-  reason: oneOf(['spam', 'inappropriate', 'dangerous', 'scam', 'other']),
+  reason: oneOf([
+    'spam',
+    'inappropriate',
+    'dangerous',
+    'scam',
+    'other',
+  ] as const),
   note: Type.Optional(Type.String()),
 });
 export type NewReport = Static<typeof NewReport>;
@@ -16,7 +22,7 @@ export type NewReport = Static<typeof NewReport>;
 export const Report = Type.Object({
   id: Id,
   ...NewReport.properties,
-  status: oneOf(['open', 'dismissed', 'actioned']),
+  status: oneOf(['open', 'dismissed', 'actioned'] as const),
   createdAt: Timestamp,
 });
 export type Report = Static<typeof Report>;
@@ -35,7 +41,7 @@ export const QueuedReport = Type.Object({
 export type QueuedReport = Static<typeof QueuedReport>;
 
 export const Verdict = Type.Object({
-  action: oneOf(['dismiss', 'hide_item', 'suspend_user']),
+  action: oneOf(['dismiss', 'hide_item', 'suspend_user'] as const),
 });
 export type Verdict = Static<typeof Verdict>;
 

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { CATEGORIES } from '@item-sharing/shared/rules';
+import { CATEGORIES, type Category } from '@item-sharing/shared/rules';
 import { Type, type Static } from '@sinclair/typebox';
 import { Value } from '@sinclair/typebox/value';
 import { parse } from 'yaml';
@@ -12,6 +12,7 @@ const PROFILES = ['test', 'production'];
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info'];
 
 const Kilograms = Type.Number({ minimum: 0 });
+const Factor = Type.Object({ co2Kg: Kilograms, wasteKg: Kilograms });
 
 const Settings = Type.Object({
   server: Type.Object({
@@ -28,9 +29,10 @@ const Settings = Type.Object({
     refreshTokenDays: Type.Integer({ minimum: 1 }),
     bcryptRounds: Type.Integer({ minimum: 4, maximum: 16 }),
   }),
-  impactFactors: Type.Record(
-    Type.Union(CATEGORIES.map(category => Type.Literal(category))),
-    Type.Object({ co2Kg: Kilograms, wasteKg: Kilograms }),
+  impactFactors: Type.Object(
+    Object.fromEntries(
+      CATEGORIES.map(category => [category, Factor]),
+    ) as Record<Category, typeof Factor>,
   ),
 });
 export type Settings = Static<typeof Settings>;

@@ -1,9 +1,10 @@
-import type { Category, ItemState, Language } from '@item-sharing/shared/rules';
 import type {
-  Account,
-  Report,
+  Category,
+  ItemState,
+  Language,
   ThemeChoice,
-} from '@item-sharing/shared/schemas';
+} from '@item-sharing/shared/rules';
+import type { Account, Report } from '@item-sharing/shared/schemas';
 import type { Generated, Selectable } from 'kysely';
 
 // A `key` is internal and joins tables; an `id` is what clients see. Times are milliseconds since 1970.
@@ -34,6 +35,8 @@ interface Users {
   /** Raised in the transaction that gives an item, and never lowered. */
   given_count: Generated<number>;
   celebrated_count: Generated<number>;
+  /** The device's claim that last won a badge's celebration. */
+  celebration_claim: string | null;
   created_at: number;
   /** When the sweep is to erase a deleted account's texts. */
   erase_at: number | null;

@@ -14,7 +14,11 @@ export function requireBearerToken(
   tokens: AccessTokens,
 ): void {
   scope.decorateRequest('viewer');
-  scope.addHook('onRequest', (request, _reply, done) => {
+  scope.addHook('onRoute', route => {
+    route.schema = { ...route.schema, security: [{ accessToken: [] }] };
+  });
+  scope.addHook('onRequest', (request, reply, done) => {
+    reply.header('cache-control', 'no-store');
     const sessionId = tokens.sessionOf(
       bearerTokenOf(request.headers.authorization),
     );

@@ -9,3 +9,14 @@ export function validateRequests(app: FastifyInstance): void {
     (httpPart === 'querystring' ? converting : exact).compile(schema),
   );
 }
+
+/** Many HTTP clients declare JSON on every call, even on one that has no body. */
+export function allowEmptyJsonBody(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) =>
+      body === '' ? done(null) : parseJson(request, body, done),
+  );
+}

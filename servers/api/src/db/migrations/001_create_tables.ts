@@ -21,6 +21,7 @@ CREATE TABLE users (
   suspension_reason TEXT,
   given_count INTEGER NOT NULL DEFAULT 0,
   celebrated_count INTEGER NOT NULL DEFAULT 0 CHECK (celebrated_count <= given_count),
+  celebration_claim TEXT,
   created_at INTEGER NOT NULL,
   erase_at INTEGER
 ) STRICT;

@@ -4,7 +4,7 @@ import type { Row } from '../tables';
 /** The signed-in user behind a request or a socket event. */
 export type Viewer = Pick<
   Row<'users'>,
-  'key' | 'id' | 'role' | 'status' | 'suspension_reason'
+  'key' | 'id' | 'role' | 'status' | 'suspension_reason' | 'radius_km'
 >;
 
 export type ViewerLookup = (sessionId: string) => Viewer | undefined;
@@ -20,7 +20,14 @@ export function prepareViewerLookup({
   const { sql } = queries
     .selectFrom('refresh_tokens')
     .innerJoin('users', 'users.key', 'refresh_tokens.user_key')
-    .select(['users.key', 'users.id', 'role', 'status', 'suspension_reason'])
+    .select([
+      'users.key',
+      'users.id',
+      'role',
+      'status',
+      'suspension_reason',
+      'radius_km',
+    ])
     .where('session_id', '=', '')
     .compile();
   const statement = sqlite.prepare<[string], Viewer>(sql);

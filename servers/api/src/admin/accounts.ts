@@ -1,0 +1,33 @@
+import { canonicalEmail } from '@item-sharing/shared/rules';
+import type { UserRow } from '../db/repositories/user.repository';
+import type { Store } from '../db/store';
+import { OperatorError } from '../operator-error';
+
+export async function grantModerator(
+  store: Store,
+  email: string,
+): Promise<string> {
+  const user = await userWith(store, email);
+  await store.users.update(user.key, { role: 'moderator' });
+  return `${user.email} is a moderator.`;
+}
+
+export async function unsuspend(store: Store, email: string): Promise<string> {
+  const { key } = await userWith(store, email);
+  return store.transaction(async inner => {
+    const user = await inner.users.lock(key);
+    if (user.status !== 'suspended') return `${user.email} was not suspended.`;
+    await inner.users.update(key, {
+      status: 'active',
+      suspension_reason: null,
+    });
+    await inner.itemStates.unhide('owner_key', key, 'suspension');
+    return `${user.email} is no longer suspended.`;
+  });
+}
+
+async function userWith(store: Store, email: string): Promise<UserRow> {
+  const user = await store.users.find('email', canonicalEmail(email));
+  if (!user) throw new OperatorError(`No account has the email ${email}.`);
+  return user;
+}

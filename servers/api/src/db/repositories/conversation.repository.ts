@@ -1,0 +1,131 @@
+import type { ConversationsQuery, Page } from '@item-sharing/shared/schemas';
+import {
+  sql,
+  type Insertable,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
+import type { Queries } from '../database';
+import type { Row, Tables } from '../tables';
+import { blockBetween } from './block.repository';
+import { readPage } from './paging';
+
+/** A conversation from the side of one of its two users. */
+export interface ConversationRow extends Row<'conversations'> {
+  other_key: number;
+  unread: number;
+  blocked: SqlBool;
+}
+
+const BLOCKED = blockBetween(sql.ref('giver_key'), sql.ref('seeker_key'));
+
+const unreadOf = (userKey: number): ReturnType<typeof sql<number>> =>
+  sql`case when ${BLOCKED} then 0 when giver_key = ${userKey} then unread_giver else unread_seeker end`;
+
+const unreadColumnOf = (
+  conversation: ConversationRow,
+  userKey: number,
+): 'unread_giver' | 'unread_seeker' =>
+  conversation.giver_key === userKey ? 'unread_giver' : 'unread_seeker';
+
+export class ConversationRepository {
+  constructor(private readonly db: Queries) {}
+
+  async add(conversation: Insertable<Tables['conversations']>): Promise<void> {
+    await this.db.insertInto('conversations').values(conversation).execute();
+  }
+
+  find(id: string, userKey: number): Promise<ConversationRow | undefined> {
+    return this.involving(userKey).where('id', '=', id).executeTakeFirst();
+  }
+
+  findAbout(
+    itemKey: number,
+    seekerKey: number,
+  ): Promise<ConversationRow | undefined> {
+    return this.involving(seekerKey)
+      .where('item_key', '=', itemKey)
+      .where('seeker_key', '=', seekerKey)
+      .executeTakeFirst();
+  }
+
+  /** A giver does not see a conversation until its seeker has written. */
+  listedFor(
+    userKey: number,
+    { itemId, ...page }: ConversationsQuery,
+  ): Promise<Page<ConversationRow>> {
+    const listed = this.involving(userKey).where(row =>
+      row('seeker_key', '=', userKey).or('last_message_key', 'is not', null),
+    );
+    const query = itemId
+      ? listed.where(
+          'item_key',
+          '=',
+          this.db.selectFrom('items').select('key').where('id', '=', itemId),
+        )
+      : listed;
+    return readPage(query, { time: 'active_at', key: 'key' }, page);
+  }
+
+  async seekerKeysOf(itemKey: number): Promise<number[]> {
+    const rows = await this.db
+      .selectFrom('conversations')
+      .select('seeker_key')
+      .where('item_key', '=', itemKey)
+      .execute();
+    return rows.map(row => row.seeker_key);
+  }
+
+  async totalUnreadOf(userKey: number): Promise<number> {
+    const { total } = await this.involving(userKey)
+      .clearSelect()
+      .select(row => row.fn.sum(unreadOf(userKey)).as('total'))
+      .executeTakeFirstOrThrow();
+    return Number(total);
+  }
+
+  /** Notes a message from this side, and returns how many the other side now has unread. */
+  async noteMessage(
+    conversation: ConversationRow,
+    message: { key: number; sent_at: number },
+  ): Promise<number> {
+    const column = unreadColumnOf(conversation, conversation.other_key);
+    const updated = await this.db
+      .updateTable('conversations')
+      .set({ last_message_key: message.key, active_at: message.sent_at })
+      .set(column, row => row(column, '+', 1))
+      .where('key', '=', conversation.key)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    return updated[column];
+  }
+
+  async markRead(
+    conversation: ConversationRow,
+    userKey: number,
+  ): Promise<void> {
+    await this.db
+      .updateTable('conversations')
+      .set(unreadColumnOf(conversation, userKey), 0)
+      .where('key', '=', conversation.key)
+      .execute();
+  }
+
+  private involving(
+    userKey: number,
+  ): SelectQueryBuilder<Tables, 'conversations', ConversationRow> {
+    return this.db
+      .selectFrom('conversations')
+      .selectAll()
+      .select([
+        sql<number>`case when giver_key = ${userKey} then seeker_key else giver_key end`.as(
+          'other_key',
+        ),
+        unreadOf(userKey).as('unread'),
+        BLOCKED.as('blocked'),
+      ])
+      .where(row =>
+        row('giver_key', '=', userKey).or('seeker_key', '=', userKey),
+      );
+  }
+}

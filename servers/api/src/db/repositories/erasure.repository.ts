@@ -1,0 +1,87 @@
+import type { Queries } from '../database';
+import { positionColumns } from './feed/feed-columns';
+
+const NOWHERE = { lat: 0, lng: 0 };
+
+/** Rows of a deleted account stay, emptied, because other people's gifts and chats point at them. */
+export class ErasureRepository {
+  constructor(private readonly db: Queries) {}
+
+  /** Everything but what other people may still need to read, which goes at `eraseAt`. */
+  async eraseAccount(userKey: number, eraseAt: number): Promise<void> {
+    await this.db
+      .updateTable('users')
+      .set({
+        status: 'deleted',
+        role: 'user',
+        email: null,
+        password_hash: null,
+        recovery_hash: null,
+        display_name: '',
+        avatar_key: null,
+        home_lat: null,
+        home_lng: null,
+        home_label: null,
+        suspension_reason: null,
+        erase_at: eraseAt,
+      })
+      .where('key', '=', userKey)
+      .execute();
+    await this.db
+      .updateTable('items')
+      .set({
+        title: '',
+        description: '',
+        search_text: '',
+        availability: '',
+        pickup_instructions: '',
+        first_photo_key: null,
+        exact_lat: null,
+        exact_lng: null,
+        offset_metres: null,
+        offset_bearing: null,
+        public_lat: NOWHERE.lat,
+        public_lng: NOWHERE.lng,
+        ...positionColumns(NOWHERE),
+        area_label: '',
+      })
+      .where('owner_key', '=', userKey)
+      .execute();
+    await this.db
+      .deleteFrom('favourites')
+      .where('user_key', '=', userKey)
+      .execute();
+  }
+
+  /** Erases the messages, report notes and reported copies of accounts whose time has come. */
+  async eraseDueTexts(now: number): Promise<void> {
+    const due = this.db
+      .selectFrom('users')
+      .select('key')
+      .where('erase_at', '<=', now);
+    await this.db
+      .updateTable('messages')
+      .set({ text: '' })
+      .where('sender_key', 'in', due)
+      .execute();
+    await this.db
+      .updateTable('reports')
+      .set({ note: '' })
+      .where('reporter_key', 'in', due)
+      .execute();
+    await this.db
+      .updateTable('reports')
+      .set({ copied_text: '' })
+      .where('author_key', 'in', due)
+      .execute();
+    await this.db
+      .deleteFrom('blocks')
+      .where(row => row('blocker_key', 'in', due).or('blocked_key', 'in', due))
+      .execute();
+    await this.db
+      .updateTable('users')
+      .set({ erase_at: null })
+      .where('erase_at', '<=', now)
+      .execute();
+  }
+}

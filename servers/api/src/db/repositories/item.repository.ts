@@ -1,0 +1,188 @@
+import { OPEN_STATES } from '@item-sharing/shared/rules';
+import type {
+  OwnItemsQuery,
+  Page,
+  PageQuery,
+} from '@item-sharing/shared/schemas';
+import {
+  sql,
+  type Insertable,
+  type SelectQueryBuilder,
+  type SqlBool,
+  type Updateable,
+} from 'kysely';
+import type { ItemSummaryRow } from '../../views/item-summary.view';
+import type { Queries } from '../database';
+import type { Row, Tables } from '../tables';
+import { blockBetween } from './block.repository';
+import { readPage } from './paging';
+
+/** An item with its owner, as read on behalf of one viewer. */
+export interface ItemRow extends Row<'items'>, ItemSummaryRow {
+  owner_status: Row<'users'>['status'];
+  /** Between the viewer and the owner. */
+  blocked: SqlBool;
+}
+
+export type GiftRow = Pick<ItemRow, 'id' | 'title' | 'category'> & {
+  given_at: number;
+};
+
+export interface Placement {
+  lat: number;
+  lng: number;
+  metres: number;
+  bearing: number;
+}
+
+export class ItemRepository {
+  constructor(private readonly db: Queries) {}
+
+  async insert(item: Insertable<Tables['items']>): Promise<number> {
+    const { key } = await this.db
+      .insertInto('items')
+      .values(item)
+      .returning('key')
+      .executeTakeFirstOrThrow();
+    return key;
+  }
+
+  async update(
+    key: number,
+    changes: Updateable<Tables['items']>,
+  ): Promise<void> {
+    await this.db
+      .updateTable('items')
+      .set(changes)
+      .where('key', '=', key)
+      .execute();
+  }
+
+  byKey(key: number, viewerKey: number): Promise<ItemRow> {
+    return this.seenBy(viewerKey)
+      .where('items.key', '=', key)
+      .executeTakeFirstOrThrow();
+  }
+
+  find(id: string, viewerKey: number): Promise<ItemRow | undefined> {
+    return this.seenBy(viewerKey).where('items.id', '=', id).executeTakeFirst();
+  }
+
+  findPosted(ownerKey: number, clientId: string): Promise<ItemRow | undefined> {
+    return this.seenBy(ownerKey)
+      .where('owner_key', '=', ownerKey)
+      .where('client_id', '=', clientId)
+      .executeTakeFirst();
+  }
+
+  ownedBy(
+    ownerKey: number,
+    { state, ...page }: OwnItemsQuery,
+  ): Promise<Page<ItemRow>> {
+    const owned = this.seenBy(ownerKey).where('owner_key', '=', ownerKey);
+    const query = state ? owned.where('state', '=', state) : owned;
+    return readPage(
+      query,
+      { time: 'items.created_at', key: 'items.key' },
+      page,
+    );
+  }
+
+  collectedBy(
+    userKey: number,
+    page: PageQuery,
+  ): Promise<Page<ItemRow & { given_at: number }>> {
+    const query = this.seenBy(userKey)
+      .where('recipient_key', '=', userKey)
+      .where('given_at', 'is not', null)
+      .$narrowType<{ given_at: number }>();
+    return readPage(query, { time: 'given_at', key: 'items.key' }, page);
+  }
+
+  favouredBy(userKey: number, page: PageQuery): Promise<Page<ItemRow>> {
+    const query = this.seenBy(userKey)
+      .innerJoin('favourites', 'favourites.item_key', 'items.key')
+      .where('favourites.user_key', '=', userKey)
+      .where(row => row.not(blockBetween(userKey, sql.ref('owner_key'))));
+    return readPage(
+      query,
+      { time: 'favourites.created_at', key: 'items.key' },
+      page,
+    );
+  }
+
+  giftsOf(ownerKey: number): Promise<GiftRow[]> {
+    return this.db
+      .selectFrom('items')
+      .select(['id', 'title', 'category', 'given_at'])
+      .where('owner_key', '=', ownerKey)
+      .where('gift_number', 'is not', null)
+      .orderBy('gift_number')
+      .$narrowType<{ given_at: number }>()
+      .execute();
+  }
+
+  /** The exact point and offset of each of the owner's items, oldest first. */
+  placementsOf(ownerKey: number): Promise<Placement[]> {
+    return this.db
+      .selectFrom('items')
+      .select([
+        'exact_lat as lat',
+        'exact_lng as lng',
+        'offset_metres as metres',
+        'offset_bearing as bearing',
+      ])
+      .where('owner_key', '=', ownerKey)
+      .where('exact_lat', 'is not', null)
+      .orderBy('key')
+      .$castTo<Placement>()
+      .execute();
+  }
+
+  /** An item that awaits review keeps its place, since a dismissal would open it again. */
+  async countOpen(ownerKey: number): Promise<number> {
+    const { count } = await this.db
+      .selectFrom('items')
+      .select(row => row.fn.countAll().as('count'))
+      .where('owner_key', '=', ownerKey)
+      .where(row =>
+        row.or([
+          row('state', 'in', OPEN_STATES),
+          row.and([
+            row('hidden_by', '=', 'reports'),
+            row('given_at', 'is', null),
+            row('withdrawn_at', 'is', null),
+          ]),
+        ]),
+      )
+      .executeTakeFirstOrThrow();
+    return Number(count);
+  }
+
+  async countCollected(userKey: number): Promise<number> {
+    const { count } = await this.db
+      .selectFrom('items')
+      .select(row => row.fn.countAll().as('count'))
+      .where('recipient_key', '=', userKey)
+      .where('given_at', 'is not', null)
+      .executeTakeFirstOrThrow();
+    return Number(count);
+  }
+
+  private seenBy(
+    viewerKey: number,
+  ): SelectQueryBuilder<Tables, 'items' | 'users', ItemRow> {
+    return this.db
+      .selectFrom('items')
+      .innerJoin('users', 'users.key', 'owner_key')
+      .selectAll('items')
+      .select([
+        'users.id as owner_id',
+        'display_name as owner_name',
+        'avatar_key as owner_avatar_key',
+        'given_count as owner_given_count',
+        'status as owner_status',
+        blockBetween(viewerKey, sql.ref('owner_key')).as('blocked'),
+      ]);
+  }
+}

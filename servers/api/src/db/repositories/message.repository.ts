@@ -1,0 +1,89 @@
+import type { Page, PageQuery } from '@item-sharing/shared/schemas';
+import type { Insertable, SelectQueryBuilder } from 'kysely';
+import type { Queries } from '../database';
+import type { Row, Tables } from '../tables';
+import type { ConversationRow } from './conversation.repository';
+import { readPage } from './paging';
+
+export interface MessageRow extends Row<'messages'> {
+  conversation_id: string;
+  sender_id: string;
+}
+
+const BY_TIME = { time: 'sent_at', key: 'messages.key' };
+
+export class MessageRepository {
+  constructor(private readonly db: Queries) {}
+
+  insert(message: Insertable<Tables['messages']>): Promise<Row<'messages'>> {
+    return this.db
+      .insertInto('messages')
+      .values(message)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  }
+
+  find(id: string): Promise<MessageRow | undefined> {
+    return this.withIds().where('messages.id', '=', id).executeTakeFirst();
+  }
+
+  findSent(
+    senderKey: number,
+    clientId: string,
+  ): Promise<MessageRow | undefined> {
+    return this.withIds()
+      .where('sender_key', '=', senderKey)
+      .where('client_id', '=', clientId)
+      .executeTakeFirst();
+  }
+
+  /** Under a block, each side sees only what it wrote. */
+  shownIn(
+    conversation: ConversationRow,
+    page: PageQuery,
+  ): Promise<Page<MessageRow>> {
+    const thread = this.withIds().where(
+      'conversation_key',
+      '=',
+      conversation.key,
+    );
+    return readPage(
+      conversation.blocked
+        ? thread.where('sender_key', '<>', conversation.other_key)
+        : thread,
+      BY_TIME,
+      page,
+    );
+  }
+
+  sentBy(senderKey: number, page: PageQuery): Promise<Page<MessageRow>> {
+    return readPage(
+      this.withIds().where('sender_key', '=', senderKey),
+      BY_TIME,
+      page,
+    );
+  }
+
+  async countSentAfter(senderKey: number, time: number): Promise<number> {
+    const { count } = await this.db
+      .selectFrom('messages')
+      .select(row => row.fn.countAll().as('count'))
+      .where('sender_key', '=', senderKey)
+      .where('sent_at', '>', time)
+      .executeTakeFirstOrThrow();
+    return Number(count);
+  }
+
+  private withIds(): SelectQueryBuilder<
+    Tables,
+    'messages' | 'conversations' | 'users',
+    MessageRow
+  > {
+    return this.db
+      .selectFrom('messages')
+      .innerJoin('conversations', 'conversations.key', 'conversation_key')
+      .innerJoin('users', 'users.key', 'sender_key')
+      .selectAll('messages')
+      .select(['conversations.id as conversation_id', 'users.id as sender_id']);
+  }
+}

@@ -1,0 +1,80 @@
+import { LIMITS } from '@item-sharing/shared/rules';
+import type { Page, PageQuery } from '@item-sharing/shared/schemas';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { Refusal } from '../../refusal';
+
+/**
+ * One page, newest first. The cursor is the last row's time and key, so rows added meanwhile
+ * never shift the pages that follow.
+ */
+export async function readPage<Schema, From extends keyof Schema, Found>(
+  query: SelectQueryBuilder<Schema, From, Found>,
+  order: { time: string; key: string },
+  { cursor, limit = LIMITS.pageSize.default }: PageQuery,
+): Promise<Page<Found>> {
+  const [time, key] = [sql.ref(order.time), sql.ref(order.key)];
+  const remaining = cursor
+    ? query.where(
+        sql<SqlBool>`(${time}, ${key}) < (${sql.join(parseCursor(cursor))})`,
+      )
+    : query;
+  const rows = await remaining
+    .select([time.as('page_time'), key.as('page_key')])
+    .orderBy(time, 'desc')
+    .orderBy(key, 'desc')
+    .limit(limit + 1)
+    .$castTo<Found & { page_time: number; page_key: number }>()
+    .execute();
+
+  const data = rows.slice(0, limit) as (Found & {
+    page_time: number;
+    page_key: number;
+  })[];
+  const last = rows.length > limit ? data.at(-1) : undefined;
+  return {
+    data,
+    nextCursor: last ? `${last.page_time}-${last.page_key}` : null,
+  };
+}
+
+function parseCursor(cursor: string): number[] {
+  if (!/^\d{1,15}-\d{1,15}$/.test(cursor)) {
+    throw new Refusal(
+      'invalid_request',
+      'The cursor is not one that this list gave out.',
+      'cursor',
+    );
+  }
+  return cursor.split('-').map(Number);
+}
+
+export function mapPage<From, To>(
+  page: Page<From>,
+  convert: (row: From) => To,
+): Page<To> {
+  return { data: page.data.map(convert), nextCursor: page.nextCursor };
+}
+
+/** Converts rows that each need further reads. */
+export async function loadPage<From, To>(
+  page: Page<From>,
+  load: (row: From) => Promise<To>,
+): Promise<Page<To>> {
+  return {
+    data: await Promise.all(page.data.map(load)),
+    nextCursor: page.nextCursor,
+  };
+}
+
+export async function everyPage<Found>(
+  read: (page: PageQuery) => Promise<Page<Found>>,
+): Promise<Found[]> {
+  const rows: Found[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await read({ cursor, limit: LIMITS.pageSize.max });
+    rows.push(...page.data);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return rows;
+}

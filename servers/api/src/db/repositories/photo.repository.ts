@@ -1,0 +1,77 @@
+import { sql, type SqlBool } from 'kysely';
+import type { Queries } from '../database';
+import type { Row } from '../tables';
+
+export class PhotoRepository {
+  constructor(private readonly db: Queries) {}
+
+  async insert(photo: Row<'photos'>): Promise<void> {
+    await this.db.insertInto('photos').values(photo).execute();
+  }
+
+  async allUploadedBy(uploaderKey: number, keys: string[]): Promise<boolean> {
+    const found = await this.db
+      .selectFrom('photos')
+      .select('key')
+      .where('key', 'in', keys)
+      .where('uploader_key', '=', uploaderKey)
+      .execute();
+    return found.length === new Set(keys).size;
+  }
+
+  async keysOfItem(itemKey: number): Promise<string[]> {
+    const rows = await this.db
+      .selectFrom('item_photos')
+      .select('photo_key')
+      .where('item_key', '=', itemKey)
+      .orderBy('position')
+      .execute();
+    return rows.map(row => row.photo_key);
+  }
+
+  async setOfItem(itemKey: number, keys: string[]): Promise<void> {
+    await this.db
+      .deleteFrom('item_photos')
+      .where('item_key', '=', itemKey)
+      .execute();
+    await this.db
+      .insertInto('item_photos')
+      .values(
+        keys.map((key, position) => ({
+          item_key: itemKey,
+          position,
+          photo_key: key,
+        })),
+      )
+      .execute();
+  }
+
+  /** Returns the keys removed. */
+  async removeAllOf(uploaderKey: number): Promise<string[]> {
+    const rows = await this.db
+      .deleteFrom('photos')
+      .where('uploader_key', '=', uploaderKey)
+      .returning('key')
+      .execute();
+    return rows.map(row => row.key);
+  }
+
+  /** Removes the photos that no item, avatar or report shows, and returns their keys. */
+  async removeUnused(uploadedBefore: number): Promise<string[]> {
+    const rows = await this.db
+      .deleteFrom('photos')
+      .where('created_at', '<', uploadedBefore)
+      .where(
+        sql<SqlBool>`not exists (select 1 from item_photos where photo_key = photos.key)`,
+      )
+      .where(
+        sql<SqlBool>`not exists (select 1 from report_photos where photo_key = photos.key)`,
+      )
+      .where(
+        sql<SqlBool>`not exists (select 1 from users where avatar_key = photos.key)`,
+      )
+      .returning('key')
+      .execute();
+    return rows.map(row => row.key);
+  }
+}

@@ -1,0 +1,57 @@
+import type {
+  BlockedPerson,
+  Page,
+  PageQuery,
+} from '@item-sharing/shared/schemas';
+import { mapPage } from '../db/repositories/paging';
+import type { Viewer } from '../db/repositories/viewer.repository';
+import type { Store } from '../db/store';
+import { Refusal } from '../refusal';
+import { toBlockedPerson } from '../views/user.view';
+import type { Announcer } from './announcer';
+import { requireSomeoneElse } from './standing';
+
+export class BlockService {
+  constructor(
+    private readonly store: Store,
+    private readonly announcer: Announcer,
+  ) {}
+
+  async list(viewer: Viewer, page: PageQuery): Promise<Page<BlockedPerson>> {
+    return mapPage(
+      await this.store.blocks.madeBy(viewer.key, page),
+      toBlockedPerson,
+    );
+  }
+
+  async block(viewer: Viewer, userId: string): Promise<void> {
+    const otherKey = await this.otherKeyOf(viewer, userId);
+    const released = await this.store.transaction(async store => {
+      await store.blocks.add({
+        blocker_key: viewer.key,
+        blocked_key: otherKey,
+        created_at: Date.now(),
+      });
+      return store.itemStates.releaseReservations(viewer.key, otherKey);
+    });
+    await this.announcer.itemStates(released);
+    await this.announceUnread([viewer.key, otherKey]);
+  }
+
+  async unblock(viewer: Viewer, userId: string): Promise<void> {
+    const otherKey = await this.otherKeyOf(viewer, userId);
+    await this.store.blocks.remove(viewer.key, otherKey);
+    await this.announceUnread([viewer.key, otherKey]);
+  }
+
+  private async otherKeyOf(viewer: Viewer, userId: string): Promise<number> {
+    const other = await this.store.users.find('id', userId);
+    if (!other) throw Refusal.notFound('user');
+    requireSomeoneElse(viewer, other.key);
+    return other.key;
+  }
+
+  private async announceUnread(userKeys: number[]): Promise<void> {
+    await Promise.all(userKeys.map(key => this.announcer.unread(key)));
+  }
+}

@@ -1,0 +1,26 @@
+import type { EventsFromServer } from '@item-sharing/shared/schemas';
+import type { BroadcastOperator } from 'socket.io';
+import type { SocketServer } from './socket-server';
+
+type Sockets = BroadcastOperator<EventsFromServer, unknown>;
+
+const userRoom = (userKey: number): string => `user:${userKey}`;
+const sessionRoom = (sessionId: string): string => `session:${sessionId}`;
+
+/** The server alone puts a socket in its rooms: no event lets a client join one. */
+export function roomsOf(userKey: number, sessionId: string): string[] {
+  return [userRoom(userKey), sessionRoom(sessionId)];
+}
+
+/** The open sockets of a user, or of one of their sessions. */
+export class Audience {
+  constructor(private readonly io: SocketServer) {}
+
+  user(userKey: number): Sockets {
+    return this.io.to(userRoom(userKey));
+  }
+
+  session(sessionId: string): Sockets {
+    return this.io.to(sessionRoom(sessionId));
+  }
+}

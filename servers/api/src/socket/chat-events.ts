@@ -1,0 +1,105 @@
+import {
+  ByConversation,
+  OutgoingMessage,
+  type Acknowledgement,
+  type EventsFromApp,
+} from '@item-sharing/shared/schemas';
+import type { Static, TSchema } from '@sinclair/typebox';
+import { Value } from '@sinclair/typebox/value';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Viewer } from '../db/repositories/viewer.repository';
+import { Refusal } from '../refusal';
+import type { Services } from '../services';
+import { bearerTokenOf } from '../services/access-tokens';
+import { roomsOf } from './audience';
+import type { AppSocket, SocketServer } from './socket-server';
+
+export function serveChat(
+  io: SocketServer,
+  services: Services,
+  log: FastifyBaseLogger,
+): void {
+  const { accessTokens, announcer, messages } = services;
+
+  const refusalFor = (error: unknown): Refusal => {
+    if (error instanceof Refusal) return error;
+    log.error(error);
+    return Refusal.serverError();
+  };
+
+  io.use((socket, next) => {
+    try {
+      const sessionId = accessTokens.sessionOf(tokenOf(socket));
+      socket.data = {
+        sessionId,
+        userKey: accessTokens.viewerOf(sessionId).key,
+      };
+      next();
+    } catch (error) {
+      next(new Error(refusalFor(error).code));
+    }
+  });
+
+  io.on('connection', socket => {
+    const { sessionId, userKey } = socket.data;
+    void socket.join(roomsOf(userKey, sessionId));
+    // One event at a time, so that messages are stored in the order in which they were sent.
+    let lastTurn: Promise<unknown> = announcer
+      .unread(userKey)
+      .catch(refusalFor);
+
+    function answer<Schema extends TSchema>(
+      event: keyof EventsFromApp,
+      schema: Schema,
+      handle: (viewer: Viewer, payload: Static<Schema>) => Promise<unknown>,
+    ): void {
+      socket.on(event, (...parts) => {
+        const acknowledge = parts.at(-1);
+        lastTurn = lastTurn
+          // The session is read again for each event, so a suspension holds on open sockets too.
+          .then(() =>
+            handle(
+              accessTokens.viewerOf(sessionId),
+              accepted(schema, parts[0]),
+            ),
+          )
+          .then<Acknowledgement<unknown>, Acknowledgement<unknown>>(
+            data => ({ data: data ?? null }),
+            error => refusalFor(error).toFailure(),
+          )
+          .then(
+            envelope =>
+              typeof acknowledge === 'function' && acknowledge(envelope),
+          );
+      });
+    }
+
+    answer('send', OutgoingMessage, (viewer, outgoing) =>
+      messages.send(viewer, outgoing),
+    );
+    answer('read', ByConversation, (viewer, { conversationId }) =>
+      messages.markRead(viewer, conversationId),
+    );
+  });
+}
+
+/** Phones send the bearer header. Browsers cannot, and put the token in the handshake's `auth`. */
+function tokenOf({ handshake }: AppSocket): string {
+  const token: unknown = handshake.auth.token;
+  return typeof token === 'string'
+    ? token
+    : bearerTokenOf(handshake.headers.authorization);
+}
+
+function accepted<Schema extends TSchema>(
+  schema: Schema,
+  payload: unknown,
+): Static<Schema> {
+  if (Value.Check(schema, payload)) return payload;
+  const fault = Value.Errors(schema, payload).First();
+  throw new Refusal(
+    'invalid_request',
+    `payload${fault?.path}: ${fault?.message}`,
+    fault?.path.split('/')[1],
+  );
+}
