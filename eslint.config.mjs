@@ -18,9 +18,18 @@ export default defineConfig(
     'data*/',
   ]),
   js.configs.recommended,
-  { rules: { eqeqeq: 'error' } },
+  {
+    rules: {
+      eqeqeq: 'error',
+      // French punctuation and distance labels hold no-break spaces.
+      'no-irregular-whitespace': [
+        'error',
+        { skipTemplates: true, skipRegExps: true },
+      ],
+    },
+  },
 
-  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   {
     files: ['apps/mobile/jest.setup.js'],
     languageOptions: { globals: globals.jest },
