@@ -44,6 +44,7 @@ export async function startServer() {
 
   return {
     url,
+    dataDir,
     log: () => log,
     stop: () => {
       child.kill();
