@@ -1,15 +1,23 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
-import { useMemo, type ReactElement } from 'react';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { Notifier } from 'react-native-notifier';
+import { NotifierRoot } from 'react-native-notifier';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, SIZE, SPACE } from '../constants';
-import { usePalette } from '../contexts';
+import { usePalette, useRequired } from '../contexts';
 import { useWording } from '../hooks';
 import { isWorthRetrying } from '../services';
-import { ActionButton } from './ActionButton';
 import { Icon } from './Icon';
 import { Words } from './Words';
 
@@ -20,6 +28,7 @@ interface ToastContent {
   onRetry?: () => void;
 }
 
+/** The notifier makes the whole card one button, so "Try again" is only its label. */
 function ToastCard({
   message,
   detail,
@@ -51,31 +60,60 @@ function ToastCard({
           )}
         </View>
         {onRetry && (
-          <ActionButton
-            kind="plain"
-            label={t('common.retry')}
-            onPress={() => {
-              Notifier.hideNotification();
-              onRetry();
-            }}
-          />
+          <Words tone="primary" strong>
+            {t('common.retry')}
+          </Words>
         )}
       </View>
     </View>
   );
 }
 
-function showToast(content: ToastContent): void {
-  AccessibilityInfo.announceForAccessibility(
-    [content.message, content.detail].join(' '),
+function ShownToast({
+  content,
+  onHidden,
+}: {
+  content: ToastContent;
+  onHidden: (content: ToastContent) => void;
+}): ReactElement {
+  const notifier = useRef<NotifierRoot>(null);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(
+      [content.message, content.detail].join(' '),
+    );
+    notifier.current?.showNotification({
+      Component: ToastCard,
+      componentProps: content,
+      duration: content.onRetry ? 10_000 : 5_000,
+      onPress: content.onRetry,
+      onHidden: () => onHidden(content),
+    });
+  }, [content, onHidden]);
+  return <NotifierRoot ref={notifier} omitGlobalMethodsHookup />;
+}
+
+const ToastContext = createContext<((content: ToastContent) => void) | null>(
+  null,
+);
+
+/** Mounts the notifier only while it shows: at rest it is an unnamed button, off the screen. */
+export function ToastProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const [content, show] = useState<ToastContent | null>(null);
+  const forget = useCallback(
+    (hidden: ToastContent) =>
+      show(current => (current === hidden ? null : current)),
+    [],
   );
-  Notifier.showNotification({
-    Component: ToastCard,
-    componentProps: content,
-    duration: content.onRetry ? 10_000 : 5_000,
-    // The library's own tap handler would swallow the tap on Retry.
-    hideOnPress: !content.onRetry,
-  });
+  return (
+    <ToastContext value={show}>
+      {children}
+      {content && <ShownToast content={content} onHidden={forget} />}
+    </ToastContext>
+  );
 }
 
 interface Toasts {
@@ -86,19 +124,20 @@ interface Toasts {
 }
 
 export function useToasts(): Toasts {
+  const show = useRequired(ToastContext);
   const wording = useWording();
   return useMemo(
     () => ({
-      success: (message, detail) => showToast({ message, detail }),
-      problem: message => showToast({ message, isFailure: true }),
+      success: (message, detail) => show({ message, detail }),
+      problem: message => show({ message, isFailure: true }),
       failure: (error, retry) =>
-        showToast({
+        show({
           message: wording.failure(error),
           isFailure: true,
           onRetry: isWorthRetrying(error) ? retry : undefined,
         }),
     }),
-    [wording],
+    [show, wording],
   );
 }
 

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { NotifierRoot } from 'react-native-notifier';
+import { ToastProvider } from '@item-sharing/shared/components';
 import { SIZE } from '@item-sharing/shared/constants';
 import { useAppearance } from '@item-sharing/shared/contexts';
 import { tellSystem } from '../platform/system-appearance';
@@ -28,8 +28,7 @@ export function CentredColumn({
           { borderColor: colors.divider },
         ]}
       >
-        {children}
-        <NotifierRoot />
+        <ToastProvider>{children}</ToastProvider>
       </View>
     </View>
   );
