@@ -45,7 +45,7 @@ function ToastCard({
   };
   return (
     <View style={[styles.lane, { paddingTop: insets.top + SPACE.tight }]}>
-      <View role="alert" style={[styles.toast, surface]}>
+      <View style={[styles.toast, surface]}>
         <Icon
           icon={isFailure ? faCircleExclamation : faCircleCheck}
           size={20}
@@ -84,6 +84,7 @@ function ShownToast({
     notifier.current?.showNotification({
       Component: ToastCard,
       componentProps: content,
+      containerProps: { role: 'alert' },
       duration: content.onRetry ? 10_000 : 5_000,
       onPress: content.onRetry,
       onHidden: () => onHidden(content),

@@ -67,7 +67,7 @@ export class Api {
     return account;
   }
 
-  signIn({ email, password }: Neighbour) {
+  signIn({ email, password }: Pick<Neighbour, 'email' | 'password'>) {
     return this.call<SignedIn>(null, 'POST', '/auth/signin', {
       email,
       password,
