@@ -47,7 +47,7 @@ export const badges = {
   celebration: {
     eyebrow: 'New badge',
     title: 'New badge: {{badge}}',
-    giftSaved: 'Giving “{{title}}” saved about',
+    giftSaved: 'Thanks to your gift of “{{title}}”',
   },
   share: {
     action: 'Share',

@@ -12,7 +12,7 @@ export const profile = {
   empty: {
     own: {
       title: '0 items posted',
-      detail: 'What you offer to your neighbours will be listed here.',
+      detail: 'What you offer will be listed here.',
     },
     state: {
       title: 'No items in this state',

@@ -49,7 +49,7 @@ export const badges: typeof english = {
   celebration: {
     eyebrow: 'Nueva insignia',
     title: 'Nueva insignia: {{badge}}',
-    giftSaved: 'Regalar «{{title}}» ha evitado cerca de',
+    giftSaved: 'Gracias a tu regalo «{{title}}»',
   },
   share: {
     action: 'Compartir',

@@ -50,7 +50,7 @@ export const badges: typeof english = {
   celebration: {
     eyebrow: 'Nouveau badge',
     title: 'Nouveau badge : {{badge}}',
-    giftSaved: 'Donner « {{title}} » a évité environ',
+    giftSaved: 'Grâce à votre don « {{title}} »',
   },
   share: {
     action: 'Partager',

@@ -1,4 +1,3 @@
-import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -62,10 +61,14 @@ function CelebrationDialog({
   const title = t('badges.celebration.title', { badge: badgeName(badge) });
   const earnedBy = gifts[from - 1];
 
-  // In a browser, a screen reader says the dialog's name as the focus enters it.
   useEffect(() => {
     Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(title);
+    // In a browser, a screen reader says the dialog's name as the focus enters it.
+    if (Platform.OS === 'web') return;
+    // Queued, or the closing of the gift's confirmation would cut it short.
+    AccessibilityInfo.announceForAccessibilityWithOptions(title, {
+      queue: true,
+    });
   }, [title]);
 
   return (
@@ -77,7 +80,6 @@ function CelebrationDialog({
       onClose={onClose}
       action={{
         label: t('badges.share.action'),
-        icon: faArrowUpFromBracket,
         busy: share.isBusy,
         onPress: share.start,
       }}

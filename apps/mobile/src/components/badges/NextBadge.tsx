@@ -13,7 +13,7 @@ import {
   useBadgeWording,
 } from '@item-sharing/shared/components/badges';
 import { SPACE } from '@item-sharing/shared/constants';
-import { progressOf } from '@item-sharing/shared/rules';
+import { progressOf, type BadgeProgress } from '@item-sharing/shared/rules';
 
 /** The way to the next badge: an invitation before the first gift, and thanks after the last badge. */
 export function NextBadge({
@@ -23,29 +23,21 @@ export function NextBadge({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { progress } = useBadgeWording();
   const ahead = progressOf(givenCount);
-  const badge = ahead?.next ?? 'legend';
-  const { ink } = useBadgeTint(badge);
-  const isNew = givenCount === 0;
+  if (!ahead) return <Words centred>{t('badges.progress.summit')}</Words>;
 
+  const isNew = givenCount === 0;
   return (
     <>
       <View style={styles.row}>
         <View style={styles.text}>
-          {ahead && !isNew ? (
-            <ProgressBar
-              {...progress(givenCount, ahead)}
-              fraction={ahead.fraction}
-              color={ink}
-            />
+          {isNew ? (
+            <Words>{t('badges.progress.invite')}</Words>
           ) : (
-            <Words>
-              {t(isNew ? 'badges.progress.invite' : 'badges.progress.summit')}
-            </Words>
+            <Bar givenCount={givenCount} ahead={ahead} />
           )}
         </View>
-        <Emblem badge={badge} size={52} locked={ahead !== null} />
+        <Emblem badge={ahead.next} size={52} locked />
       </View>
       {isNew && (
         <ActionButton
@@ -56,6 +48,24 @@ export function NextBadge({
         />
       )}
     </>
+  );
+}
+
+function Bar({
+  givenCount,
+  ahead,
+}: {
+  givenCount: number;
+  ahead: BadgeProgress;
+}): ReactElement {
+  const { progress } = useBadgeWording();
+  const { ink } = useBadgeTint(ahead.next);
+  return (
+    <ProgressBar
+      {...progress(givenCount, ahead)}
+      fraction={ahead.fraction}
+      color={ink}
+    />
   );
 }
 

@@ -3,27 +3,30 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Icon, Words } from '@item-sharing/shared/components';
-import { GiverBadge } from '@item-sharing/shared/components/badges';
+import { Emblem, GiverBadge } from '@item-sharing/shared/components/badges';
 import { CORNER, SPACE } from '@item-sharing/shared/constants';
 import { useAccount, usePalette } from '@item-sharing/shared/contexts';
+import { badgeFor } from '@item-sharing/shared/rules';
 
 /** The user as neighbours see them, and a notice while the account is suspended. */
 export function Identity(): ReactElement {
   const { t } = useTranslation();
   const colors = usePalette();
   const account = useAccount();
+  const badge = badgeFor(account.givenCount);
   return (
     <>
       <View style={styles.row}>
-        <Avatar person={account} size={68} />
+        <Avatar person={account} size={64} />
         <View style={styles.text}>
           <Words size="section">{account.displayName}</Words>
-          {account.givenCount > 0 ? (
+          {badge ? (
             <GiverBadge person={account} />
           ) : (
             <Words tone="muted">{t('badges.none')}</Words>
           )}
         </View>
+        {badge && <Emblem badge={badge} size={76} />}
       </View>
       {account.status === 'suspended' && (
         <View
