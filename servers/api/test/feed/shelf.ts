@@ -63,7 +63,8 @@ export class Shelf {
     const search = searchOf(changes);
     const ids: string[] = [];
     do {
-      const { items, next } = findPage(this.index, search);
+      const { cardsJson, next } = findPage(this.index, search);
+      const items: { id: string }[] = JSON.parse(cardsJson);
       if (next && items.length !== search.limit)
         throw new Error('A short page is not the last');
       if (search.after && items.length === 0)

@@ -13,12 +13,16 @@ CREATE INDEX feed_by_cell ON items (cell, created_at, category, ${FEED_COLUMNS})
   WHERE state = 'available';
 CREATE INDEX feed_by_category ON items (category, cell, created_at, ${FEED_COLUMNS})
   WHERE state = 'available';
+CREATE INDEX feed_with_text ON items (cell, created_at, category, ${FEED_COLUMNS}, search_text)
+  WHERE state = 'available';
 CREATE INDEX feed_by_time ON items (created_at, key, category, ${FEED_COLUMNS})
   WHERE state = 'available';
 
 CREATE VIRTUAL TABLE item_trigrams USING fts5(
   text, content='', columnsize=0, detail=none, tokenize='trigram case_sensitive 1'
 );
+-- Small pages let a rare trigram skip through the long list of a common one.
+INSERT INTO item_trigrams (item_trigrams, rank) VALUES ('pgsz', 500);
 CREATE VIRTUAL TABLE item_trigram_entries USING fts5vocab(item_trigrams, instance);
 INSERT INTO item_trigrams (rowid, text)
   SELECT key, ${padded('search_text')} FROM items NOT INDEXED WHERE state = 'available';

@@ -13,6 +13,12 @@ import type { Bounds } from './shortlist';
 /** From the first cell number up to, and not including, the second. */
 export type CellRange = [number, number];
 
+interface Batch {
+  ranges: CellRange[];
+  /** An estimate. */
+  items: number;
+}
+
 /** A batch is cut into cells of at most this part of it, so that it is roughly a disc. */
 const CELLS_PER_BATCH = 3;
 /** What a cell with no sampled item is taken to hold. */
@@ -43,7 +49,7 @@ export class CellWalk {
   ) {}
 
   /** The next cells, holding about this many items. Empty when none is left within the bounds. */
-  take(items: number, { minChord, maxChord }: Bounds): CellRange[] {
+  take(items: number, { minChord, maxChord }: Bounds): Batch {
     const taken: Cell[] = [];
     let takenItems = 0;
     while (takenItems < items) {
@@ -61,7 +67,7 @@ export class CellWalk {
         takenItems += held || UNSEEN_ITEMS;
       }
     }
-    return joinAdjacent(taken);
+    return { ranges: joinAdjacent(taken), items: takenItems };
   }
 
   private liesWithin(cell: Cell, chord: number): boolean {

@@ -1,4 +1,4 @@
-import { toRadians, type GeoPoint } from '@item-sharing/shared/rules';
+import type { GeoPoint } from '@item-sharing/shared/rules';
 
 /** The world is quartered this many times, down to cells about 20 m high. */
 const LEVELS = 20;
@@ -51,29 +51,43 @@ export function cellNumberAt({ lat, lng }: GeoPoint): number {
   return cell.first;
 }
 
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
 const haversine = (degrees: number): number =>
-  Math.sin(toRadians(degrees) / 2) ** 2;
+  Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
+
+/** `across` is the cosine of `fromLat` times the haversine of the longitude between the two. */
+function chordBetween(fromLat: number, toLat: number, across: number): number {
+  return (
+    2 *
+    Math.sqrt(
+      haversine(toLat - fromLat) +
+        across * Math.cos(toLat * RADIANS_PER_DEGREE),
+    )
+  );
+}
 
 /** The chord from a point to the nearest part of a cell. */
-export function leastChord({ lat, lng }: GeoPoint, cell: Cell): number {
-  const fromMiddle = Math.abs(lng - cell.west - cell.height);
-  const lngGap = Math.max(
-    0,
-    Math.min(fromMiddle, 360 - fromMiddle) - cell.height,
-  );
-  const cosLat = Math.cos(toRadians(lat));
+export function leastChord(
+  { lat, lng }: GeoPoint,
+  { south, west, height }: Cell,
+): number {
+  const fromMiddle = Math.abs(lng - west - height);
+  const lngGap = Math.max(0, Math.min(fromMiddle, 360 - fromMiddle) - height);
+  const cosLat = Math.cos(lat * RADIANS_PER_DEGREE);
   const across = cosLat * haversine(lngGap);
-  const chordAt = (edgeLat: number): number =>
-    2 *
-    Math.sqrt(haversine(edgeLat - lat) + across * Math.cos(toRadians(edgeLat)));
 
   // The nearer meridian edge comes closest at this latitude, or else at one of its corners.
   const closestLat =
-    Math.atan2(Math.sin(toRadians(lat)), cosLat - 2 * across) / toRadians(1);
-  const north = cell.south + cell.height;
-  return closestLat > cell.south && closestLat < north
-    ? chordAt(closestLat)
-    : Math.min(chordAt(cell.south), chordAt(north));
+    Math.atan2(Math.sin(lat * RADIANS_PER_DEGREE), cosLat - 2 * across) /
+    RADIANS_PER_DEGREE;
+  const north = south + height;
+  return closestLat > south && closestLat < north
+    ? chordBetween(lat, closestLat, across)
+    : Math.min(
+        chordBetween(lat, south, across),
+        chordBetween(lat, north, across),
+      );
 }
 
 /** The squared chord to the farthest part of a cell, which is the part nearest to the antipode. */

@@ -13,12 +13,20 @@ export const SAMPLE_ONE_IN = 16;
  */
 export class Density {
   readonly total: number;
+  private readonly cellNumbers: Float64Array;
+  private readonly categoryCounts = new Map<Category, number>();
 
-  /** `cellNumbers` is sorted. */
-  constructor(
-    private readonly cellNumbers: Float64Array,
-    private readonly categoryCounts: Map<Category, number>,
-  ) {
+  /** The sample comes sorted by cell. */
+  constructor(sample: Iterable<[cell: number, category: Category]>) {
+    const cellNumbers: number[] = [];
+    for (const [cell, category] of sample) {
+      cellNumbers.push(cell);
+      this.categoryCounts.set(
+        category,
+        (this.categoryCounts.get(category) ?? 0) + 1,
+      );
+    }
+    this.cellNumbers = Float64Array.from(cellNumbers);
     this.total = cellNumbers.length * SAMPLE_ONE_IN;
   }
 

@@ -1,124 +1,114 @@
 import type { Category } from '@item-sharing/shared/rules';
 import type { Database, Statement } from 'better-sqlite3';
-import type { ItemSummaryRow } from '../../../views/item-summary.view';
 import type { CellRange } from './cell-walk';
 import { Density } from './density';
 import type { FeedSearch } from './feed-search';
 import {
   candidatesSql,
   CARDS_SQL,
+  CELL_SAMPLE_SQL,
   LAST_KEY_SQL,
-  SAMPLE_SQL,
+  TEXT_SAMPLE_SQL,
   WITH_SHORT_WORD_SQL,
   WITH_TRIGRAMS_SQL,
   type Source,
 } from './feed-sql';
 import type { Bounds, Candidate } from './shortlist';
 import { unitVectorOf } from './sphere';
+import { TextSample } from './text-sample';
 
-/** More would hardly narrow the match. */
-const MAX_TRIGRAMS = 24;
-const MAX_SHORT_WORDS = 3;
-/** The sample is drawn again after this many posts, plus a tenth of the items. */
+/** A further trigram costs more to look up than the few false matches that it removes. */
+const TRIGRAMS_PER_PROBE = 3;
+const SHORT_WORD_PROBES = 3;
+/** The samples are drawn again after this many posts, plus a tenth of the items. */
 const RESAMPLE_AFTER_POSTS = 100;
 
-function quotedTrigramsOf(word: string): string[] {
-  const letters = Array.from(word, letter => (letter === '"' ? '""' : letter));
-  return letters
-    .slice(2)
-    .map((_, at) => `"${letters.slice(at, at + 3).join('')}"`);
-}
-
-/** Each of these lists every match, and maybe more: the long words together, or one short word. */
-function probesFor(words: string[]): [sql: string, term: string][] {
-  const trigrams = [...new Set(words.flatMap(quotedTrigramsOf))].slice(
-    0,
-    MAX_TRIGRAMS,
-  );
-  const probes = words
-    .filter(word => Array.from(word).length < 3)
-    .slice(0, MAX_SHORT_WORDS)
-    .map((word): [string, string] => [WITH_SHORT_WORD_SQL, word]);
-  if (trigrams.length > 0)
-    probes.unshift([WITH_TRIGRAMS_SQL, trigrams.join(' AND ')]);
-  return probes;
+interface Samples {
+  density: Density;
+  text?: TextSample;
+  goodUntilKey: number;
 }
 
 /** The reads that a feed search is made of, as prepared SQLite statements. */
 export class FeedIndex {
   private readonly statements = new Map<string, Statement>();
-  private sample?: { density: Density; goodUntilKey: number };
+  private samples?: Samples;
 
   constructor(private readonly sqlite: Database) {}
 
   density(): Density {
-    const lastKey = this.prepared(LAST_KEY_SQL).pluck().get() as number;
-    if (!this.sample || lastKey > this.sample.goodUntilKey) {
-      const density = this.drawSample();
-      const goodUntilKey = lastKey + RESAMPLE_AFTER_POSTS + density.total / 10;
-      this.sample = { density, goodUntilKey };
-    }
-    return this.sample.density;
+    return this.currentSamples().density;
   }
 
-  inCells(
+  textSample(): TextSample {
+    return (this.currentSamples().text ??= new TextSample(
+      this.prepared(TEXT_SAMPLE_SQL).pluck().all() as string[],
+    ));
+  }
+
+  /** `source` is one of those that take a list: of cell ranges, or of keys. */
+  candidates(
+    source: Source,
     search: FeedSearch,
     bounds: Bounds,
-    ranges: CellRange[],
+    list: CellRange[] | number[],
   ): Candidate[] {
-    const source = search.categories.length > 0 ? 'categoryCells' : 'cells';
-    return this.candidates(source, search).all(
-      ...parametersOf(search, bounds, ranges),
-    );
-  }
-
-  withKeys(search: FeedSearch, bounds: Bounds, keys: number[]): Candidate[] {
-    return this.candidates('keys', search).all(
-      ...parametersOf(search, bounds, keys),
-    );
+    const statement = this.prepared(candidatesSql(source, search)).raw();
+    return statement.all(
+      search.words,
+      parametersOf(search, bounds, list),
+    ) as Candidate[];
   }
 
   newestFirst(search: FeedSearch, bounds: Bounds): Iterable<Candidate> {
-    return this.candidates('newest', search).iterate(
-      ...parametersOf(search, bounds),
-    );
+    const statement = this.prepared(candidatesSql('newest', search)).raw();
+    return statement.iterate(
+      search.words,
+      parametersOf(search, bounds, []),
+    ) as Iterable<Candidate>;
   }
 
   /** The keys of all items that may contain the words, or null if there are more than `most`. */
   keysThatMayMatch(words: string[], most: number): number[] | null {
     const limit = Math.ceil(most) + 1;
-    for (const [sql, term] of probesFor(words)) {
+    for (const [sql, term] of this.probesFor(words)) {
       const keys = this.prepared(sql).pluck().all({ term, limit }) as number[];
       if (keys.length < limit) return keys;
     }
     return null;
   }
 
-  /** In the order of the keys. */
-  cards(keys: number[]): ItemSummaryRow[] {
-    const list = JSON.stringify(keys);
-    return this.prepared(CARDS_SQL).all({ list }) as ItemSummaryRow[];
+  /** A JSON array of `ItemSummaryRow`, in the order of the keys. */
+  cardsJson(keys: number[]): string {
+    return this.prepared(CARDS_SQL)
+      .pluck()
+      .get({ list: JSON.stringify(keys) }) as string;
   }
 
-  private drawSample(): Density {
-    const cellNumbers: number[] = [];
-    const categoryCounts = new Map<Category, number>();
-    const rows = this.prepared(SAMPLE_SQL).raw().iterate();
-    for (const [cell, category] of rows as Iterable<[number, Category]>) {
-      cellNumbers.push(cell);
-      categoryCounts.set(category, (categoryCounts.get(category) ?? 0) + 1);
+  /** Each of these lists every match, and maybe more: the long words together, or one short word. */
+  private probesFor(words: string[]): [sql: string, term: string][] {
+    const probes = words
+      .filter(word => Array.from(word).length < 3)
+      .slice(0, SHORT_WORD_PROBES)
+      .map((word): [string, string] => [WITH_SHORT_WORD_SQL, word]);
+    const trigrams = this.textSample()
+      .rarestTrigrams(words)
+      .slice(0, TRIGRAMS_PER_PROBE)
+      .map(trigram => `"${trigram.replaceAll('"', '""')}"`);
+    if (trigrams.length > 0)
+      probes.unshift([WITH_TRIGRAMS_SQL, trigrams.join(' AND ')]);
+    return probes;
+  }
+
+  private currentSamples(): Samples {
+    const lastKey = this.prepared(LAST_KEY_SQL).pluck().get() as number;
+    if (!this.samples || lastKey > this.samples.goodUntilKey) {
+      const rows = this.prepared(CELL_SAMPLE_SQL).raw().iterate();
+      const density = new Density(rows as Iterable<[number, Category]>);
+      const goodUntilKey = lastKey + RESAMPLE_AFTER_POSTS + density.total / 10;
+      this.samples = { density, goodUntilKey };
     }
-    return new Density(Float64Array.from(cellNumbers), categoryCounts);
-  }
-
-  private candidates(
-    source: Source,
-    search: FeedSearch,
-  ): Statement<unknown[], Candidate> {
-    return this.prepared(candidatesSql(source, search)).raw() as Statement<
-      unknown[],
-      Candidate
-    >;
+    return this.samples;
   }
 
   private prepared(sql: string): Statement {
@@ -131,10 +121,10 @@ export class FeedIndex {
 function parametersOf(
   search: FeedSearch,
   bounds: Bounds,
-  list?: CellRange[] | number[],
-): unknown[] {
+  list: CellRange[] | number[],
+): object {
   const { x, y, z } = unitVectorOf(search.origin);
-  const named = {
+  return {
     x,
     y,
     z,
@@ -146,5 +136,4 @@ function parametersOf(
     categories: JSON.stringify(search.categories),
     list: JSON.stringify(list),
   };
-  return [search.words, named];
 }

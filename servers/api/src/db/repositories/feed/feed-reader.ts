@@ -1,10 +1,10 @@
 import Sqlite from 'better-sqlite3';
 import { FeedIndex } from './feed-index';
-import type { FeedPage, FeedSearch } from './feed-search';
-import { findPage } from './find-page';
+import type { FeedSearch } from './feed-search';
+import { findPage, type FoundPage } from './find-page';
 
 export interface FeedReader {
-  find(search: FeedSearch): FeedPage;
+  find(search: FeedSearch): FoundPage;
   close(): void;
 }
 

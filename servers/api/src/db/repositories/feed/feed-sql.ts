@@ -9,6 +9,7 @@ const IN_RANGE = 'cell >= range.value ->> 0 AND cell < range.value ->> 1';
 /** Where candidates come from. Lists are bound as JSON. */
 const SOURCES = {
   cells: `json_each(:list) AS range CROSS JOIN items INDEXED BY feed_by_cell ON ${IN_RANGE}`,
+  textCells: `json_each(:list) AS range CROSS JOIN items INDEXED BY feed_with_text ON ${IN_RANGE}`,
   categoryCells: `json_each(:categories) AS wanted CROSS JOIN json_each(:list) AS range
     CROSS JOIN items INDEXED BY feed_by_category ON category = wanted.value AND ${IN_RANGE}`,
   keys: `json_each(:list) AS listed CROSS JOIN items NOT INDEXED ON items.key = listed.value`,
@@ -41,12 +42,15 @@ export function candidatesSql(
     ${source === 'newest' ? 'ORDER BY created_at DESC, items.key DESC' : ''}`;
 }
 
+/** The list is the outer loop, so the cards keep its order. */
 export const CARDS_SQL = `
-  SELECT items.id, title, category, state, first_photo_key, public_lat, public_lng, area_label,
-    items.created_at, users.id AS owner_id, display_name AS owner_name,
-    avatar_key AS owner_avatar_key, given_count AS owner_given_count
-  FROM ${SOURCES.keys} CROSS JOIN users ON users.key = owner_key
-  ORDER BY listed.key`;
+  SELECT json_group_array(json_object(
+    'id', items.id, 'title', title, 'category', category, 'state', state,
+    'first_photo_key', first_photo_key, 'public_lat', public_lat, 'public_lng', public_lng,
+    'area_label', area_label, 'created_at', items.created_at,
+    'owner_id', users.id, 'owner_name', display_name, 'owner_avatar_key', avatar_key,
+    'owner_given_count', given_count))
+  FROM ${SOURCES.keys} CROSS JOIN users ON users.key = owner_key`;
 
 export const WITH_TRIGRAMS_SQL =
   'SELECT rowid FROM item_trigrams WHERE item_trigrams MATCH :term LIMIT :limit';
@@ -57,6 +61,10 @@ export const WITH_SHORT_WORD_SQL = `
 
 export const LAST_KEY_SQL = 'SELECT coalesce(max(key), 0) FROM items';
 
-export const SAMPLE_SQL = `
+export const CELL_SAMPLE_SQL = `
   SELECT cell, category FROM items INDEXED BY feed_by_cell
   WHERE state = 'available' AND key % ${SAMPLE_ONE_IN} = 0 ORDER BY cell`;
+
+export const TEXT_SAMPLE_SQL = `
+  SELECT search_text FROM items INDEXED BY feed_by_time
+  WHERE state = 'available' ORDER BY created_at DESC LIMIT 1000`;

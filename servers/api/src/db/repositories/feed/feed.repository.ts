@@ -1,6 +1,11 @@
 import { join } from 'node:path';
 import { Piscina } from 'piscina';
+import {
+  toItemSummary,
+  type ItemSummaryRow,
+} from '../../../views/item-summary.view';
 import type { FeedPage, FeedSearch } from './feed-search';
+import type { FoundPage } from './find-page';
 
 export interface FeedRepository {
   find(search: FeedSearch): Promise<FeedPage>;
@@ -9,7 +14,7 @@ export interface FeedRepository {
 
 const THREADS_PER_POOL = 2;
 
-function openPool(databaseFile: string): Piscina<FeedSearch, FeedPage> {
+function openPool(databaseFile: string): Piscina<FeedSearch, FoundPage> {
   return new Piscina({
     filename: join(import.meta.dirname, 'reader-thread.cjs'),
     workerData: { databaseFile },
@@ -29,8 +34,12 @@ export function openFeedReaders(databaseFile: string): FeedRepository {
   const browsing = openPool(databaseFile);
   const searching = openPool(databaseFile);
   return {
-    find: search =>
-      (search.words.length > 0 ? searching : browsing).run(search),
+    async find(search) {
+      const pool = search.words.length > 0 ? searching : browsing;
+      const { cardsJson, next } = await pool.run(search);
+      const rows = JSON.parse(cardsJson) as ItemSummaryRow[];
+      return { items: rows.map(toItemSummary), next };
+    },
     close: async () =>
       void (await Promise.all([browsing.close(), searching.close()])),
   };
