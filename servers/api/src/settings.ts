@@ -60,7 +60,9 @@ export function loadSettings(env: NodeJS.ProcessEnv): Settings {
 }
 
 function readLayer(name: string): Layer {
-  return parse(readFileSync(resolve(ROOT, 'config', `${name}.yml`), 'utf8'));
+  return parse(
+    readFileSync(resolve(ROOT, 'config', `${name}.yml`), 'utf8'),
+  ) as Layer;
 }
 
 function environmentLayer(env: NodeJS.ProcessEnv): Layer {
@@ -92,7 +94,9 @@ function isOn(text: string): boolean {
 
 function merge(layers: Layer[]): unknown {
   const merged: Layer = {};
-  for (const [section, values] of layers.flatMap(Object.entries)) {
+  for (const [section, values] of layers.flatMap(layer =>
+    Object.entries(layer),
+  )) {
     const given = Object.entries(values).filter(
       ([, value]) => value !== undefined,
     );

@@ -11,7 +11,9 @@ export async function keepSweeping(
     erasure.sweep().catch((error: unknown) => app.log.error(error));
   await sweep();
   let latest = Promise.resolve();
-  const timer = setInterval(() => (latest = sweep()), HOUR_MS).unref();
+  const timer = setInterval(() => {
+    latest = sweep();
+  }, HOUR_MS).unref();
   app.addHook('preClose', async () => {
     clearInterval(timer);
     await latest;

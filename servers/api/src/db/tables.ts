@@ -4,7 +4,7 @@ import type {
   Language,
   ThemeChoice,
 } from '@item-sharing/shared/rules';
-import type { Account, Report } from '@item-sharing/shared/schemas';
+import type { Report } from '@item-sharing/shared/schemas';
 import type { Generated, Selectable } from 'kysely';
 
 // A `key` is internal and joins tables; an `id` is what clients see. Times are milliseconds since 1970.
@@ -29,8 +29,8 @@ interface Users {
   notify_messages: Generated<Flag>;
   notify_reserved: Generated<Flag>;
   notify_nearby: Generated<Flag>;
-  role: Generated<Account['role']>;
-  status: Generated<Account['status'] | 'deleted'>;
+  role: Generated<'user' | 'moderator'>;
+  status: Generated<'active' | 'suspended' | 'deleted'>;
   suspension_reason: Report['reason'] | null;
   /** Raised in the transaction that gives an item, and never lowered. */
   given_count: Generated<number>;

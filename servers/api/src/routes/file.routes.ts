@@ -22,6 +22,7 @@ export async function fileRoutes(
   await scope.register(staticFiles, {
     root: dirs.webDir,
     serve: false,
+    suppressWarning: true,
     preCompressed: true,
   });
 

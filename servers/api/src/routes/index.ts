@@ -40,6 +40,7 @@ export async function addRoutes(
     signInRoutes(open, services);
     open.get('/health', {
       schema: {
+        tags: ['Server'],
         summary: 'Answers while the server is up',
         response: { 200: answerOf(Type.Object({ status: Type.String() })) },
       },

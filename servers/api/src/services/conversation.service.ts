@@ -6,7 +6,7 @@ import type {
   Page,
 } from '@item-sharing/shared/schemas';
 import type { ConversationRow } from '../db/repositories/conversation.repository';
-import { loadPage } from '../db/repositories/paging';
+import { expandPage } from '../db/repositories/paging';
 import type { UserRow } from '../db/repositories/user.repository';
 import type { Viewer } from '../db/repositories/viewer.repository';
 import type { Store } from '../db/store';
@@ -71,7 +71,7 @@ export class ConversationService {
     viewer: Viewer,
     query: ConversationsQuery,
   ): Promise<Page<Conversation>> {
-    return loadPage(
+    return expandPage(
       await this.store.conversations.listedFor(viewer.key, query),
       row => this.load(viewer, row),
     );

@@ -1,5 +1,5 @@
 import type { PersonalData } from '@item-sharing/shared/schemas';
-import { everyPage, loadPage } from '../db/repositories/paging';
+import { everyPage, expandPage } from '../db/repositories/paging';
 import type { Viewer } from '../db/repositories/viewer.repository';
 import type { Store } from '../db/store';
 import { isoTime } from '../time';
@@ -40,7 +40,7 @@ export class ExportService {
 
   private itemsOf(viewer: Viewer): Promise<PersonalData['items']> {
     return everyPage(async page =>
-      loadPage(
+      expandPage(
         await this.store.items.ownedBy(viewer.key, page),
         async item => ({
           ...(await loadDetail(this.store, viewer, item)),

@@ -6,7 +6,7 @@ import type {
 } from '@item-sharing/shared/schemas';
 import type { StateChange } from '../db/repositories/item-state.repository';
 import type { ItemRow } from '../db/repositories/item.repository';
-import { loadPage } from '../db/repositories/paging';
+import { expandPage } from '../db/repositories/paging';
 import type { ReportRow } from '../db/repositories/report.repository';
 import type { Viewer } from '../db/repositories/viewer.repository';
 import type { Store } from '../db/store';
@@ -74,7 +74,7 @@ export class ModerationService {
 
   async queue(viewer: Viewer, page: PageQuery): Promise<Page<QueuedReport>> {
     requireModerator(viewer);
-    return loadPage(await this.store.reports.open(page), async report => ({
+    return expandPage(await this.store.reports.open(page), async report => ({
       ...toReport(report),
       preview: {
         author: toPerson(await this.store.users.byKey(report.author_key)),

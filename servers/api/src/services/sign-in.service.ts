@@ -120,9 +120,7 @@ export class SignInService {
     });
   }
 
-  private async newSecrets(
-    password: string,
-  ): Promise<{
+  private async newSecrets(password: string): Promise<{
     recoveryCode: string;
     hashes: Pick<UserRow, 'password_hash' | 'recovery_hash'>;
   }> {

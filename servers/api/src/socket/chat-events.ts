@@ -53,24 +53,24 @@ export function serveChat(
       schema: Schema,
       handle: (viewer: Viewer, payload: Static<Schema>) => Promise<unknown>,
     ): void {
-      socket.on(event, (...parts) => {
-        const acknowledge = parts.at(-1);
-        lastTurn = lastTurn
+      async function outcomeOf(
+        payload: unknown,
+      ): Promise<Acknowledgement<unknown>> {
+        try {
           // The session is read again for each event, so a suspension holds on open sockets too.
-          .then(() =>
-            handle(
-              accessTokens.viewerOf(sessionId),
-              accepted(schema, parts[0]),
-            ),
-          )
-          .then<Acknowledgement<unknown>, Acknowledgement<unknown>>(
-            data => ({ data: data ?? null }),
-            error => refusalFor(error).toFailure(),
-          )
-          .then(
-            envelope =>
-              typeof acknowledge === 'function' && acknowledge(envelope),
-          );
+          const viewer = accessTokens.viewerOf(sessionId);
+          return {
+            data: (await handle(viewer, accepted(schema, payload))) ?? null,
+          };
+        } catch (error) {
+          return refusalFor(error).toFailure();
+        }
+      }
+
+      socket.on(event, (...parts) => {
+        lastTurn = lastTurn
+          .then(() => outcomeOf(parts[0]))
+          .then(parts.find(isCallback));
       });
     }
 
@@ -102,4 +102,11 @@ function accepted<Schema extends TSchema>(
     `payload${fault?.path}: ${fault?.message}`,
     fault?.path.split('/')[1],
   );
+}
+
+/** A client that wants an acknowledgement passes a callback, which Socket.IO appends to the event. */
+function isCallback(
+  part: unknown,
+): part is (answer: Acknowledgement<unknown>) => void {
+  return typeof part === 'function';
 }

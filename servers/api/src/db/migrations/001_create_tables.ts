@@ -77,6 +77,7 @@ CREATE TABLE items (
   updated_at INTEGER NOT NULL,
   UNIQUE (owner_key, client_id)
 ) STRICT;
+CREATE INDEX items_by_owner ON items (owner_key, created_at);
 CREATE UNIQUE INDEX items_gifts ON items (owner_key, gift_number) WHERE gift_number IS NOT NULL;
 CREATE INDEX items_by_recipient ON items (recipient_key, given_at) WHERE recipient_key IS NOT NULL;
 
@@ -145,7 +146,8 @@ CREATE TABLE reports (
   created_at INTEGER NOT NULL
 ) STRICT;
 CREATE UNIQUE INDEX reports_open ON reports (target_type, target_id, reporter_key) WHERE status = 'open';
-CREATE INDEX reports_by_reporter ON reports (reporter_key, target_id);
+CREATE INDEX reports_by_target ON reports (target_id);
+CREATE INDEX reports_by_reporter ON reports (reporter_key, created_at);
 
 CREATE TABLE report_photos (
   report_key INTEGER NOT NULL REFERENCES reports (key),

@@ -15,6 +15,7 @@ import type { ItemSummaryRow } from '../../views/item-summary.view';
 import type { Queries } from '../database';
 import type { Row, Tables } from '../tables';
 import { blockBetween } from './block.repository';
+import { countRows } from './counting';
 import { readPage } from './paging';
 
 /** An item with its owner, as read on behalf of one viewer. */
@@ -140,33 +141,31 @@ export class ItemRepository {
   }
 
   /** An item that awaits review keeps its place, since a dismissal would open it again. */
-  async countOpen(ownerKey: number): Promise<number> {
-    const { count } = await this.db
-      .selectFrom('items')
-      .select(row => row.fn.countAll().as('count'))
-      .where('owner_key', '=', ownerKey)
-      .where(row =>
-        row.or([
-          row('state', 'in', OPEN_STATES),
-          row.and([
-            row('hidden_by', '=', 'reports'),
-            row('given_at', 'is', null),
-            row('withdrawn_at', 'is', null),
+  countOpen(ownerKey: number): Promise<number> {
+    return countRows(
+      this.db
+        .selectFrom('items')
+        .where('owner_key', '=', ownerKey)
+        .where(row =>
+          row.or([
+            row('state', 'in', OPEN_STATES),
+            row.and([
+              row('hidden_by', '=', 'reports'),
+              row('given_at', 'is', null),
+              row('withdrawn_at', 'is', null),
+            ]),
           ]),
-        ]),
-      )
-      .executeTakeFirstOrThrow();
-    return Number(count);
+        ),
+    );
   }
 
-  async countCollected(userKey: number): Promise<number> {
-    const { count } = await this.db
-      .selectFrom('items')
-      .select(row => row.fn.countAll().as('count'))
-      .where('recipient_key', '=', userKey)
-      .where('given_at', 'is not', null)
-      .executeTakeFirstOrThrow();
-    return Number(count);
+  countCollected(userKey: number): Promise<number> {
+    return countRows(
+      this.db
+        .selectFrom('items')
+        .where('recipient_key', '=', userKey)
+        .where('given_at', 'is not', null),
+    );
   }
 
   private seenBy(

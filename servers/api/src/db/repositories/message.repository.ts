@@ -3,6 +3,7 @@ import type { Insertable, SelectQueryBuilder } from 'kysely';
 import type { Queries } from '../database';
 import type { Row, Tables } from '../tables';
 import type { ConversationRow } from './conversation.repository';
+import { countRows } from './counting';
 import { readPage } from './paging';
 
 export interface MessageRow extends Row<'messages'> {
@@ -64,14 +65,13 @@ export class MessageRepository {
     );
   }
 
-  async countSentAfter(senderKey: number, time: number): Promise<number> {
-    const { count } = await this.db
-      .selectFrom('messages')
-      .select(row => row.fn.countAll().as('count'))
-      .where('sender_key', '=', senderKey)
-      .where('sent_at', '>', time)
-      .executeTakeFirstOrThrow();
-    return Number(count);
+  countSentAfter(senderKey: number, time: number): Promise<number> {
+    return countRows(
+      this.db
+        .selectFrom('messages')
+        .where('sender_key', '=', senderKey)
+        .where('sent_at', '>', time),
+    );
   }
 
   private withIds(): SelectQueryBuilder<

@@ -56,7 +56,7 @@ export function mapPage<From, To>(
 }
 
 /** Converts rows that each need further reads. */
-export async function loadPage<From, To>(
+export async function expandPage<From, To>(
   page: Page<From>,
   load: (row: From) => Promise<To>,
 ): Promise<Page<To>> {

@@ -2,6 +2,7 @@ import type { Page, PageQuery } from '@item-sharing/shared/schemas';
 import type { Insertable } from 'kysely';
 import type { Queries } from '../database';
 import type { Row, Tables } from '../tables';
+import { countRows } from './counting';
 import { readPage } from './paging';
 
 export type ReportRow = Row<'reports'>;
@@ -72,24 +73,18 @@ export class ReportRepository {
   }
 
   /** Open reports, leaving out reporters who had an earlier one on this target dismissed. */
-  async countCredible({ target_type, target_id }: Target): Promise<number> {
-    const { count } = await this.db
+  countCredible({ target_type, target_id }: Target): Promise<number> {
+    const reports = this.db
       .selectFrom('reports')
-      .select(row => row.fn.countAll().as('count'))
-      .where(row => row.and({ target_type, target_id, status: 'open' }))
-      .where(({ not, exists, selectFrom }) =>
-        not(
-          exists(
-            selectFrom('reports as earlier')
-              .select('earlier.key')
-              .whereRef('earlier.reporter_key', '=', 'reports.reporter_key')
-              .where('earlier.target_id', '=', target_id)
-              .where('earlier.status', '=', 'dismissed'),
-          ),
-        ),
-      )
-      .executeTakeFirstOrThrow();
-    return Number(count);
+      .where(row => row.and({ target_type, target_id }));
+    const overruled = reports
+      .select('reporter_key')
+      .where('status', '=', 'dismissed');
+    return countRows(
+      reports
+        .where('status', '=', 'open')
+        .where('reporter_key', 'not in', overruled),
+    );
   }
 
   async closeAll(
