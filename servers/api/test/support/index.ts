@@ -1,4 +1,6 @@
 export * from './client';
+export * from './clock';
+export * from './safety';
 export * from './server';
 export * from './socket';
 export * from './user';

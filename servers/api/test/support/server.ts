@@ -1,14 +1,19 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, beforeAll } from 'vitest';
+import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { buildServer } from '../../src/app';
 import { loadSettings } from '../../src/settings';
 import { Client } from './client';
 import { signUp } from './user';
 
-export const temporaryFolder = () =>
-  mkdtempSync(join(tmpdir(), 'item-sharing-'));
+const temporaryFolder = () => mkdtempSync(join(tmpdir(), 'item-sharing-'));
+
+export function folderForTest() {
+  const folder = temporaryFolder();
+  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
 
 /** The real server, listening on a free port over a temporary data folder. */
 export class TestServer {
@@ -35,6 +40,10 @@ export class TestServer {
     return signUp(this, displayName);
   }
 
+  signUpMany(count: number) {
+    return Promise.all(Array.from({ length: count }, () => this.signUp()));
+  }
+
   async start() {
     this.app = await buildServer(this.settings);
     this.url = await this.app.listen({ host: '127.0.0.1', port: 0 });
@@ -53,6 +62,13 @@ export class TestServer {
     await this.stop();
     rmSync(this.dataDir, { recursive: true, force: true });
   }
+}
+
+export async function serverForTest(env?: NodeJS.ProcessEnv) {
+  const server = new TestServer(env);
+  onTestFinished(() => server.discard());
+  await server.start();
+  return server;
 }
 
 /** One server for all tests of the file or suite that calls this. */

@@ -73,6 +73,15 @@ export class TestUser extends Client {
     return dataOf(this.post(`/items/${item.id}/give`, { userId: seeker.id }));
   }
 
+  /** The item as this user sees it, or undefined when they cannot. */
+  async see(item: { id: string }): Promise<Item | undefined> {
+    return (await this.get(`/items/${item.id}`)).data;
+  }
+
+  async discovers(item: { id: string }) {
+    return (await this.all('/items')).some(({ id }) => id === item.id);
+  }
+
   connect() {
     return connectSocket(this.server.url, {
       auth: { token: this.accessToken },
