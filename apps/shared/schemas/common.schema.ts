@@ -7,7 +7,7 @@ import {
 import { LIMITS } from '../rules';
 
 // `enum` and `nullable` serialise in one pass, where TypeBox's unions validate each branch in turn.
-export function oneOf<Value extends string>(
+export function oneOf<const Value extends string>(
   values: readonly Value[],
 ): TUnsafe<Value> {
   return Type.Unsafe<Value>({ type: 'string', enum: [...values] });
