@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -9,6 +11,18 @@ import {
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+}
+
+/** In a browser, Pressable answers Space only as a button, though checkboxes, radios and tabs need it too. */
+function pressOnSpace({ role = 'button', onPress }: TappableProps): object {
+  if (Platform.OS !== 'web' || role === 'button') return {};
+  return {
+    onKeyDown: (event: GestureResponderEvent & { key: string }) => {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      onPress?.(event);
+    },
+  };
 }
 
 /** A pressable that shows when it is pressed or disabled. */
@@ -22,6 +36,7 @@ export function Tappable({
       role="button"
       disabled={disabled}
       {...rest}
+      {...(!disabled && pressOnSpace(rest))}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
