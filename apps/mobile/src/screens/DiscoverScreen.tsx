@@ -36,7 +36,7 @@ function Discover({ browsing }: { browsing: Browsing }): ReactElement {
         <OriginBar
           browsing={browsing}
           onChangeOrigin={openOrigin}
-          onRefresh={() => void feed.refresh()}
+          onRefresh={feed.refresh}
         />
         <SearchBar browsing={browsing} onOpenFilters={openFilters} />
       </View>
@@ -60,7 +60,7 @@ function Discover({ browsing }: { browsing: Browsing }): ReactElement {
 const styles = StyleSheet.create({
   header: {
     gap: SPACE.hair,
-    paddingTop: SPACE.hair,
+    paddingVertical: SPACE.hair,
     paddingLeft: SPACE.gutter,
     paddingRight: SPACE.hair,
   },

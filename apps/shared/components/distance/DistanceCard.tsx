@@ -76,18 +76,18 @@ export function DistanceCard({
         </View>
       </View>
       <TripSketch trip={trip} origin={origin} category={item.category} />
-      {trip.times.length > 0 && <TravelTimes times={trip.times} />}
       <Fact icon={faRulerHorizontal}>
         <SpokenWords {...wording.range(trip.range)} strong />
       </Fact>
-      {trip.metres > sectionReachMetres('recent', radiusKm) && (
-        <Fact icon={faCircleInfo}>
-          <Words>{t('distance.beyondRadius', { radius: radiusKm })}</Words>
-        </Fact>
-      )}
       {isRough(origin) && (
         <Fact icon={faCrosshairs}>
           <Words>{t('distance.roughPosition')}</Words>
+        </Fact>
+      )}
+      {trip.times.length > 0 && <TravelTimes times={trip.times} />}
+      {trip.metres > sectionReachMetres('recent', radiusKm) && (
+        <Fact icon={faCircleInfo}>
+          <Words>{t('distance.beyondRadius', { radius: radiusKm })}</Words>
         </Fact>
       )}
       <Fact icon={faLock}>

@@ -164,7 +164,7 @@ function Arrow({
       strokeWidth={2.5}
       strokeLinecap="round"
     >
-      <Line y1={-tip} y2={-12} strokeDasharray="0.1 6" />
+      <Line y1={7 - tip} y2={-12} strokeDasharray="0.1 6" />
       <Path
         d={`M-5 ${6 - tip} 0 ${-tip} 5 ${6 - tip}`}
         fill="none"

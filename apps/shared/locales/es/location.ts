@@ -24,9 +24,9 @@ export const location: typeof english = {
   rough: 'Ubicación aproximada',
   status: {
     locating: 'Punto guardado · localizando…',
-    denied: 'Punto guardado · ubicación no compartida',
-    blocked: 'Punto guardado · ubicación bloqueada',
-    servicesOff: 'Punto guardado · ubicación desactivada',
+    denied: 'Punto guardado · sin permiso',
+    blocked: 'Punto guardado · sin permiso',
+    servicesOff: 'Punto guardado · sin ubicación',
     timedOut: 'Punto guardado · aún sin señal',
   },
   problems: {

@@ -23,11 +23,11 @@ export const location: typeof english = {
   credit: 'Noms de lieux : GeoNames, CC BY 4.0',
   rough: 'Localisation approximative',
   status: {
-    locating: 'Point enregistré · localisation…',
-    denied: 'Point enregistré · position non partagée',
-    blocked: 'Point enregistré · localisation bloquée',
-    servicesOff: 'Point enregistré · localisation désactivée',
-    timedOut: 'Point enregistré · pas de signal',
+    locating: 'Lieu enregistré · localisation…',
+    denied: 'Lieu enregistré · non localisé',
+    blocked: 'Lieu enregistré · accès bloqué',
+    servicesOff: 'Lieu enregistré · GPS désactivé',
+    timedOut: 'Lieu enregistré · pas de signal',
   },
   problems: {
     denied:

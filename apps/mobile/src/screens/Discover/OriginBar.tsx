@@ -4,9 +4,9 @@ import { faList } from '@fortawesome/free-solid-svg-icons/faList';
 import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArrow';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
-import type { ReactElement } from 'react';
+import { useTransition, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import {
   Icon,
   IconButton,
@@ -14,6 +14,7 @@ import {
   Words,
 } from '@item-sharing/shared/components';
 import { SIZE, SPACE } from '@item-sharing/shared/constants';
+import { usePalette } from '@item-sharing/shared/contexts';
 import type { Browsing } from './useBrowsing';
 import { useOriginSummary } from './useOriginSummary';
 
@@ -22,7 +23,7 @@ const LAYOUT_ICONS = { grid: faGrip, list: faList };
 interface Props {
   browsing: Browsing;
   onChangeOrigin: () => void;
-  onRefresh: () => void;
+  onRefresh: () => Promise<void>;
 }
 
 /** Discover's headline says where it measures from. */
@@ -66,19 +67,33 @@ export function OriginBar({
         </View>
       </Tappable>
       {/* A browser has no pull to refresh. */}
-      {Platform.OS === 'web' && (
-        <IconButton
-          icon={faRotateRight}
-          label={t('discover.refresh')}
-          onPress={onRefresh}
-        />
-      )}
+      {Platform.OS === 'web' && <RefreshButton onRefresh={onRefresh} />}
       <IconButton
         icon={LAYOUT_ICONS[layout]}
         label={t(`discover.showAs.${layout}`)}
         onPress={() => browsing.change({ layout })}
       />
     </View>
+  );
+}
+
+function RefreshButton({ onRefresh }: Pick<Props, 'onRefresh'>): ReactElement {
+  const { t } = useTranslation();
+  const colors = usePalette();
+  const [isBusy, start] = useTransition();
+  return (
+    <Tappable
+      aria-label={t('discover.refresh')}
+      aria-busy={isBusy}
+      onPress={() => start(onRefresh)}
+      style={styles.refresh}
+    >
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors.primary} />
+      ) : (
+        <Icon icon={faRotateRight} size={20} />
+      )}
+    </Tappable>
   );
 }
 
@@ -92,5 +107,11 @@ const styles = StyleSheet.create({
     gap: SPACE.tight,
   },
   headline: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  refresh: {
+    width: SIZE.touch,
+    height: SIZE.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   words: { flexShrink: 1 },
 });

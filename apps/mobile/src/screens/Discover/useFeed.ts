@@ -10,6 +10,7 @@ import {
   useEffectEvent,
   useMemo,
   useRef,
+  useState,
   type RefObject,
 } from 'react';
 import { QUERY_ROOT } from '@item-sharing/shared/constants';
@@ -57,6 +58,7 @@ export function useFeed(filters: FeedFilters, enabled: boolean): Feed {
   const cache = useQueryClient();
   const readOrigin = useOriginReader();
   const isReading = useRef(false);
+  const [askedFrom, setAskedFrom] = useState<Origin | null>(null);
   const queryKey = useMemo(() => [QUERY_ROOT.feed, filters], [filters]);
 
   const pagesFrom = useCallback(
@@ -80,16 +82,18 @@ export function useFeed(filters: FeedFilters, enabled: boolean): Feed {
     }),
     enabled,
     staleTime: Infinity,
+    refetchOnReconnect: 'always',
     refetchOnWindowFocus: () => !isReading.current && 'always',
   });
 
   const loadFirstPage = useCallback(async () => {
-    if (enabled)
-      await cache.prefetchInfiniteQuery({
-        ...pagesFrom(readOrigin),
-        pages: 1,
-        staleTime: 0,
-      });
+    if (!enabled) return;
+    setAskedFrom(readOrigin());
+    await cache.prefetchInfiniteQuery({
+      ...pagesFrom(readOrigin),
+      pages: 1,
+      staleTime: 0,
+    });
   }, [cache, enabled, pagesFrom, readOrigin]);
   const refresh = async (): Promise<void> => {
     await cache.cancelQueries({ queryKey, exact: true });
@@ -112,10 +116,9 @@ export function useFeed(filters: FeedFilters, enabled: boolean): Feed {
   const items = useMemo(() => {
     const rows = pages?.flatMap(page => page.data);
     // With the server out of reach, the cached rows at least follow the order of their labels.
-    const origin =
-      isRefetchError && filters.sort === 'distance' && readOrigin();
+    const origin = isRefetchError && filters.sort === 'distance' && askedFrom;
     return rows && origin ? nearestFirst(rows, origin) : rows;
-  }, [pages, isRefetchError, filters.sort, readOrigin]);
+  }, [pages, isRefetchError, filters.sort, askedFrom]);
 
   return {
     query: { ...query, data: items },

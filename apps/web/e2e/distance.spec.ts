@@ -1,0 +1,184 @@
+import {
+  expect,
+  expectAccessible,
+  LYON,
+  moveTo,
+  northOf,
+  PARIS,
+  test,
+} from './support';
+import {
+  card,
+  countFeedRequests,
+  expectCards,
+  expectListedFromDevice,
+  openSection,
+  setInFront,
+  southOfItem,
+} from './support/discover';
+import { button } from './support/giving';
+
+test('labels follow a walk with no request, and the list waits to be refreshed', async ({
+  api,
+  openWindow,
+}) => {
+  const marie = await api.createAccount('Marie');
+  const ahead = await api.postItem(marie, { title: 'Ahead' });
+  await api.postItem(marie, { title: 'Behind', at: southOfItem(ahead, 3_100) });
+  const start = 2_200;
+  const page = await openWindow(await api.createAccount('Sam'), {
+    position: southOfItem(ahead, start),
+  });
+  const label = (metres: number) => `${(metres / 1000).toFixed(1)} km`;
+  await openSection(page, 'Area');
+  await expectCards(page, ['Behind', 'Ahead']);
+  const requests = countFeedRequests(page);
+  const offer = button(page, 'You’ve moved. Refresh');
+
+  await moveTo(page, southOfItem(ahead, start - 100));
+  await expect(card(page, 'Ahead')).toContainText(label(start - 100));
+  await expect(offer).toBeHidden();
+  for (let walked = 300; walked <= 1_200; walked += 300) {
+    await moveTo(page, southOfItem(ahead, start - walked));
+    await expect(card(page, 'Ahead')).toContainText(label(start - walked));
+    await expect(offer).toBeVisible();
+  }
+  await expectCards(page, ['Behind', 'Ahead']);
+  expect(requests()).toBe(0);
+
+  await offer.click();
+  await expectCards(page, ['Ahead', 'Behind']);
+  await expect(offer).toBeHidden();
+});
+
+test('after a trip from Paris to Lyon, the list follows and a Paris item reads about 392 km', async ({
+  api,
+  openWindow,
+}) => {
+  const marie = await api.createAccount('Marie');
+  await api.postItem(marie, { title: 'In Paris' });
+  await api.postItem(marie, { title: 'In Lyon', at: LYON });
+  const page = await openWindow(await api.createAccount('Sam'), {
+    position: PARIS,
+  });
+  await openSection(page, 'All');
+  await expectCards(page, ['In Paris', 'In Lyon']);
+
+  await setInFront(page, false);
+  await moveTo(page, LYON);
+  // Nothing is watched in the background, so a fix that came would have shown by now.
+  await page.waitForTimeout(500);
+  await expect(card(page, 'In Paris')).toContainText(/0\.\d\skm/);
+
+  await setInFront(page, true);
+  await expect(card(page, 'In Paris')).toContainText(/39[12]\skm/);
+  await expectCards(page, ['In Lyon', 'In Paris']);
+});
+
+test('an offline start finds the last list, measured from the new position', async ({
+  api,
+  openWindow,
+}) => {
+  const marie = await api.createAccount('Marie');
+  const north = await api.postItem(marie, { title: 'North' });
+  await api.postItem(marie, { title: 'South', at: northOf(PARIS, -5_000) });
+  const page = await openWindow(await api.createAccount('Sam'), {
+    position: southOfItem(north, 300),
+  });
+  await openSection(page, 'Area');
+  await expectListedFromDevice(page, 'South');
+
+  // A phone has the app installed, so only the server's answers are cut off.
+  await page.route(
+    url => !url.pathname.startsWith('/app/'),
+    route => route.abort(),
+  );
+  await setInFront(page, false);
+  await moveTo(page, southOfItem(north, 6_000));
+  await page.reload();
+
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  await expect(card(page, 'North')).toContainText('6.0 km');
+  await expectCards(page, ['South', 'North']);
+  await moveTo(page, southOfItem(north, 6_500));
+  await expect(card(page, 'North')).toContainText('6.5 km');
+});
+
+test('an item across 180° is in Nearby, to the east', async ({
+  api,
+  openWindow,
+}) => {
+  await api.postItem(await api.createAccount('Marie'), {
+    at: { lat: -16.8, lng: -179.995 },
+  });
+  const page = await openWindow(await api.createAccount('Sam'), {
+    position: { lat: -16.8, lng: 179.995 },
+  });
+  await expect(card(page, 'Oak chair')).toHaveAccessibleName(
+    /kilometres?, nearby$/,
+  );
+  await card(page, 'Oak chair').click();
+  await expect(page.getByRole('group', { name: 'Distance' })).toContainText(
+    /to the (north-|south-)?east/,
+  );
+});
+
+test('the distance card says how far, which way and how long', async ({
+  api,
+  openWindow,
+}) => {
+  const item = await api.postItem(await api.createAccount('Marie'));
+  const page = await openWindow(await api.createAccount('Sam'), {
+    position: southOfItem(item, 1_330),
+    path: `items/${item.id}`,
+  });
+  const distance = page.getByRole('group', { name: 'Distance' });
+
+  for (const text of [
+    '1.3 km',
+    'to the north',
+    'Between 0.8 and 1.9 km away',
+    '≈ 20 minon foot',
+    '≈ 5 minby bicycle',
+    'An estimate',
+    'keep the address private',
+  ]) {
+    await expect(distance).toContainText(text);
+  }
+  await expect(distance.getByTestId('trip-sketch')).toContainText('You');
+  await expect(distance).not.toContainText('Beyond');
+  await expectAccessible(page);
+
+  await moveTo(page, southOfItem(item, 300));
+  await expect(distance).toContainText('At most 0.9 km away');
+  await expect(distance).not.toContainText('to the north');
+
+  await moveTo(page, southOfItem(item, 25_000));
+  await expect(distance).toContainText('Beyond your 10 km radius');
+  await expect(distance).not.toContainText('estimate');
+});
+
+test('labels are written and spoken in French, and one’s own item says so', async ({
+  api,
+  openWindow,
+}) => {
+  const item = await api.postItem(await api.createAccount('Marie'), {
+    title: 'Chaise',
+  });
+  const sam = await api.createAccount('Sam', { language: 'fr' });
+  await api.postItem(sam, { title: 'Lampe' });
+  const page = await openWindow(sam, {
+    position: southOfItem(item, 1_300),
+    colorScheme: 'dark',
+  });
+  await openSection(page, 'Secteur');
+
+  await expect(card(page, 'Chaise')).toContainText('1,3 km');
+  await expect(card(page, 'Chaise')).toHaveAccessibleName(
+    /1,3 kilomètre, à proximité$/,
+  );
+  await expect(card(page, 'Lampe')).toHaveAccessibleName(/Votre objet$/);
+  await expectAccessible(page);
+  await moveTo(page, southOfItem(item, 2_500));
+  await expect(card(page, 'Chaise')).toHaveAccessibleName(/2,5 kilomètres$/);
+});
