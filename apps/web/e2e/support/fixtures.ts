@@ -7,7 +7,7 @@ import {
 } from '@playwright/test';
 import { Api, type Neighbour } from './api';
 import { asGeolocation, type Position } from './positions';
-import { startServer, type Server } from './server';
+import { launchServer, type Server } from './server';
 
 interface WindowOptions extends BrowserContextOptions {
   /** Grants the location permission. Without it, location is denied. */
@@ -61,7 +61,7 @@ async function signedInStorage(api: Api, account: Neighbour, origin: string) {
 
 export const test = base.extend<Fixtures>({
   server: async ({}, provide, testInfo) => {
-    const server = await startServer();
+    const server = await launchServer();
     await provide(server);
     await server.stop();
     if (testInfo.status !== testInfo.expectedStatus) {

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'vite';
-import { startServer } from './server';
+import { launchServer } from './server';
 
 /** Builds the app for this run alone, unless WEB_DIR names a build to reuse. */
 export default async function prepareRun() {
@@ -15,7 +15,7 @@ export default async function prepareRun() {
   }
 
   // The first start ever builds the place index, which would eat into a test's time.
-  await (await startServer()).stop();
+  await (await launchServer()).stop();
 
   return () => rm(scratch, { recursive: true, force: true });
 }

@@ -7,10 +7,10 @@ import { fileURLToPath } from 'node:url';
 
 const ROOT = fileURLToPath(new URL('../../../..', import.meta.url));
 
-export type Server = Awaited<ReturnType<typeof startServer>>;
+export type Server = Awaited<ReturnType<typeof launchServer>>;
 
 /** Starts the real server on a free port and an empty data folder. */
-export async function startServer() {
+export async function launchServer() {
   const dataDir = await mkdtemp(join(tmpdir(), 'item-sharing-data-'));
   const child = spawn(
     process.execPath,
