@@ -20,6 +20,13 @@ import {
 import { useRequired } from './required-context';
 import { useLiveSocket, useSession } from './SessionContext';
 
+const KEPT_LIVE = [
+  QUERY_ROOT.messages,
+  QUERY_ROOT.conversations,
+  QUERY_ROOT.item,
+  QUERY_ROOT.account,
+];
+
 const OutboxContext = createContext<Outbox | null>(null);
 const UnreadContext = createContext(0);
 
@@ -51,11 +58,7 @@ export function ChatProvider({
   });
   // Events are not replayed, so fetch what was missed while the socket was down.
   useServerEvent('connect', () => {
-    for (const root of [
-      QUERY_ROOT.messages,
-      QUERY_ROOT.conversations,
-      QUERY_ROOT.item,
-    ]) {
+    for (const root of KEPT_LIVE) {
       void cache.invalidateQueries({ queryKey: [root] });
     }
   });

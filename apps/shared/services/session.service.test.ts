@@ -1,22 +1,12 @@
 import { afterEach, expect, it, onTestFinished, vi } from 'vitest';
 import { serverForSuite } from '../../../servers/api/test/support';
+import { memoryDevice } from '../test/memory-device';
 import { fetchAccount } from './account.service';
 import { createLiveSocket, keepConnected } from './live.service';
 import { Session } from './session.service';
 
 const server = serverForSuite();
 const MINUTE_MS = 60_000;
-
-function memoryDevice() {
-  const entries = new Map<string, string>();
-  return {
-    entries,
-    getItem: async (key: string) => entries.get(key) ?? null,
-    setItem: async (key: string, value: string) => void entries.set(key, value),
-    removeItem: async (key: string) => void entries.delete(key),
-    getAllKeys: async () => [...entries.keys()],
-  };
-}
 
 async function signedIn(device = memoryDevice()) {
   const user = await server.signUp('Marie');

@@ -20,6 +20,7 @@ import type { ItemFields } from '@item-sharing/shared/services';
 import { DiscardDialog } from '../components/item-form/DiscardDialog';
 import { ItemForm } from '../components/item-form/ItemForm';
 import type { StackScreen } from '../navigation/routes';
+import { askBeforeUnload } from '../platform/unload-guard';
 import { useEditableItem } from './EditItem/useEditableItem';
 import { useItemEditing } from './EditItem/useItemEditing';
 
@@ -68,8 +69,9 @@ function EditForm({ itemId, saved, areaLabel, onSaved }: Props): ReactElement {
   const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasChanges, ({ data }) => setHeldExit(data.action));
+  useEffect(() => (hasChanges ? askBeforeUnload() : undefined), [hasChanges]);
 
-  // In an effect, so that the guard above has been lifted first.
+  // In an effect, so that the guards above have been lifted first.
   const leave = useEffectEvent(() => {
     toasts.success(t('posting.saved'));
     onSaved();

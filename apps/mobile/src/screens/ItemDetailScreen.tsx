@@ -67,12 +67,12 @@ export function ItemDetailScreen({
           <ItemHeading item={summary} recipient={item?.recipient} />
           {item && isOwn && isOpen && <ListingActions itemId={item.id} />}
           {item ? <ItemTexts item={item} /> : <QueryFallback query={query} />}
+          <GiverRow giver={summary.owner} />
           {isOwn ? (
             <AreaCircle areaLabel={summary.areaLabel} />
           ) : (
             <DistanceCard item={summary} />
           )}
-          <GiverRow giver={summary.owner} />
         </View>
       </ScrollView>
       {item &&

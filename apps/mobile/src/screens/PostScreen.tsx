@@ -2,8 +2,10 @@ import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { IconButton, Notice } from '@item-sharing/shared/components';
 import { AreaCircle } from '@item-sharing/shared/components/distance';
+import { SPACE } from '@item-sharing/shared/constants';
 import { useAccount } from '@item-sharing/shared/contexts';
 import { DiscardDialog } from '../components/item-form/DiscardDialog';
 import { ItemForm } from '../components/item-form/ItemForm';
@@ -53,7 +55,7 @@ function DraftForm({ state }: { state: DraftState }): ReactElement {
         }
         hasLocation={spot !== null}
         renderLocation={problem => (
-          <>
+          <View style={styles.location}>
             <SpotField
               label={t('posting.location')}
               value={spot}
@@ -61,7 +63,7 @@ function DraftForm({ state }: { state: DraftState }): ReactElement {
               error={problem}
             />
             <AreaCircle />
-          </>
+          </View>
         )}
       />
       {isDiscarding && (
@@ -74,3 +76,5 @@ function DraftForm({ state }: { state: DraftState }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ location: { gap: SPACE.gap } });

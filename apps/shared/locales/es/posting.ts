@@ -24,7 +24,7 @@ export const posting: typeof english = {
     unavailable: 'No se han podido abrir tus fotos. Haz una nueva.',
   },
   title: 'Título',
-  titleExample: 'Silla de roble, caja de novelas…',
+  titleExample: 'Silla de roble, novelas…',
   category: 'Categoría',
   categoryMissing: 'Elige una categoría.',
   description: 'Descripción',
@@ -49,6 +49,6 @@ export const posting: typeof english = {
   discardChangesTitle: '¿Descartar los cambios?',
   discardChangesDetail: 'El objeto se quedará como estaba.',
   discard: 'Descartar',
-  keepEditing: 'Seguir editando',
+  keepEditing: 'Conservar',
   notEditable: 'Este objeto no se puede editar.',
 };

@@ -1,5 +1,10 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
-import type { ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useReducer,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { Tappable, Words } from '@item-sharing/shared/components';
@@ -27,6 +32,13 @@ export function PhotoTile({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = usePalette();
+  // In a browser, a new `onError` would decode the photo again at each keystroke in the form.
+  const [isUnreadable, markUnreadable] = useReducer(() => true, false);
+  const reportUnreadable = useEffectEvent(onUnreadable);
+  useEffect(() => {
+    if (isUnreadable) reportUnreadable();
+  }, [isUnreadable]);
+
   const isCover = position === 1;
   const tag = (
     <View
@@ -51,7 +63,7 @@ export function PhotoTile({
         accessible
         aria-label={t('items.photoOf', { position, total })}
         source={{ uri }}
-        onError={onUnreadable}
+        onError={markUnreadable}
         style={StyleSheet.absoluteFill}
       />
       {isCover ? (

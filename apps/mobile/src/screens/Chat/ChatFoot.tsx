@@ -10,6 +10,7 @@ import type { Conversation } from '@item-sharing/shared/schemas';
 import { useClearance } from '../../components/useClearance';
 import { messageInputProps } from '../../platform/message-input';
 import { useComposer } from './useComposer';
+import { useIsKeyboardOpen } from './useIsKeyboardOpen';
 
 /** The field to write in, or the reason why there is none. */
 export function ChatFoot({
@@ -20,6 +21,7 @@ export function ChatFoot({
   const { t } = useTranslation();
   const colors = usePalette();
   const { bottom } = useClearance();
+  const homeBar = useIsKeyboardOpen() ? 0 : bottom;
   const isSuspended = useAccount().status === 'suspended';
   return (
     <View
@@ -27,7 +29,7 @@ export function ChatFoot({
         styles.foot,
         {
           borderColor: colors.divider,
-          paddingBottom: Math.max(bottom, SPACE.tight),
+          paddingBottom: Math.max(homeBar, SPACE.tight),
         },
       ]}
     >

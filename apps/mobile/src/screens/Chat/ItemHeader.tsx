@@ -4,22 +4,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  ActionButton,
   Icon,
   StateTag,
   Tappable,
   Thumbnail,
-  useToasts,
   Words,
 } from '@item-sharing/shared/components';
 import { DistanceLabel } from '@item-sharing/shared/components/distance';
 import { CORNER, SPACE } from '@item-sharing/shared/constants';
-import { useAccount, usePalette } from '@item-sharing/shared/contexts';
-import { useReserve } from '@item-sharing/shared/hooks';
-import { ownerMay } from '@item-sharing/shared/rules';
+import { usePalette } from '@item-sharing/shared/contexts';
 import type { Conversation } from '@item-sharing/shared/schemas';
-import { HandoverLine } from '../../components/handover/HandoverLine';
-import { RecipientActions } from '../../components/handover/RecipientActions';
+import { NextStep } from './NextStep';
+import { useIsKeyboardOpen } from './useIsKeyboardOpen';
 
 /** The item that a chat is about, where it stands, and each side's next step. */
 export function ItemHeader({
@@ -29,13 +25,11 @@ export function ItemHeader({
 }): ReactElement {
   const { t } = useTranslation();
   const colors = usePalette();
-  const account = useAccount();
   const navigation = useNavigation();
-  const { item, otherUser, seekerIsRecipient, readOnly } = conversation;
+  // With a keyboard open, a small phone has no room left for the thread.
+  const isKeyboardOpen = useIsKeyboardOpen();
+  const { item } = conversation;
   const isGone = item.title === '';
-  const isGiver = item.owner.id === account.id;
-  const seeker = isGiver ? otherUser : account;
-  const recipient = seekerIsRecipient ? seeker : null;
 
   const openItem = (): void =>
     navigation.navigate('ItemDetail', { itemId: item.id }, { pop: true });
@@ -57,40 +51,10 @@ export function ItemHeader({
         </View>
         {!isGone && <Icon icon={faChevronRight} size={14} tone="inputBorder" />}
       </Tappable>
-      {!isGone && <HandoverLine state={item.state} recipient={recipient} />}
-      {isGiver && !readOnly && ownerMay('reserve', item.state) && (
-        <ReserveButton conversation={conversation} />
-      )}
-      {isGiver && <RecipientActions item={item} recipient={recipient} />}
-      {!isGiver && recipient && item.state === 'reserved' && (
-        <ActionButton
-          kind="outlined"
-          label={t('chat.seeInstructions')}
-          onPress={openItem}
-        />
+      {!isGone && !isKeyboardOpen && (
+        <NextStep conversation={conversation} onOpenItem={openItem} />
       )}
     </View>
-  );
-}
-
-function ReserveButton({
-  conversation,
-}: {
-  conversation: Conversation;
-}): ReactElement {
-  const { t } = useTranslation();
-  const toasts = useToasts();
-  const { mutate, isPending } = useReserve(conversation.item.id);
-  const reserve = (): void =>
-    mutate(conversation.otherUser.id, {
-      onError: error => toasts.failure(error, reserve),
-    });
-  return (
-    <ActionButton
-      label={t('chat.reserve')}
-      busy={isPending}
-      onPress={reserve}
-    />
   );
 }
 

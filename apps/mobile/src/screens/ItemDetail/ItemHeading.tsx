@@ -1,5 +1,4 @@
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
-import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import {
   Words,
   type IconDefinition,
 } from '@item-sharing/shared/components';
+import { DistanceLabel } from '@item-sharing/shared/components/distance';
 import { useAgeText } from '@item-sharing/shared/components/items';
 import { CATEGORY_ICONS, SPACE } from '@item-sharing/shared/constants';
 import type { ItemSummary, Person } from '@item-sharing/shared/schemas';
@@ -27,15 +27,12 @@ export function ItemHeading({ item, recipient }: Props): ReactElement {
       <Words size="title">{item.title}</Words>
       <View style={styles.facts}>
         <StateTag state={item.state} />
+        <DistanceLabel item={item} />
         <Fact
           icon={CATEGORY_ICONS[item.category]}
           text={t(`common.categories.${item.category}`)}
         />
         <Fact icon={faClock} text={ageText(item.createdAt)} />
-        <Fact
-          icon={faLocationDot}
-          text={t('distance.near', { area: item.areaLabel })}
-        />
       </View>
       {recipient && <HandoverLine state={item.state} recipient={recipient} />}
     </View>

@@ -1,0 +1,152 @@
+import ImageResizer from '@bam.tech/react-native-image-resizer';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  act,
+  fireEvent,
+  render,
+  renderHook,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { Alert, Linking, Platform } from 'react-native';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { request, RESULTS } from 'react-native-permissions';
+import { ToastProvider } from '@item-sharing/shared/components';
+import { AppearanceProvider } from '@item-sharing/shared/contexts';
+import { LIMITS } from '@item-sharing/shared/rules';
+import { usePhotoPicker } from '../src/components/photos/usePhotoPicker';
+import { PhotoViewer } from '../src/platform/photo-viewer';
+import { pickPhotos } from '../src/platform/photos';
+
+const resize = jest.mocked(ImageResizer.createResizedImage);
+const resized = (uri: string, size = 300_000) => ({
+  uri,
+  size,
+  path: '',
+  name: '',
+  width: 1600,
+  height: 1200,
+});
+const galleryGives = (...uris: string[]) =>
+  jest
+    .mocked(launchImageLibrary)
+    .mockResolvedValue({ assets: uris.map(uri => ({ uri })) });
+
+const wrapper = ({ children }) => (
+  <AppearanceProvider
+    initial={{ language: 'en', theme: 'light' }}
+    device={AsyncStorage}
+  >
+    <ToastProvider>{children}</ToastProvider>
+  </AppearanceProvider>
+);
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.mocked(request).mockResolvedValue(RESULTS.GRANTED);
+  resize.mockImplementation(async uri => resized(`${uri}.jpg`));
+});
+
+it('turns whatever the gallery gives into a JPEG of 1600 px at most, without its metadata', async () => {
+  galleryGives('file:///a.heic', 'file:///b.png');
+
+  expect(await pickPhotos('gallery', 4)).toEqual({
+    photos: [{ uri: 'file:///a.heic.jpg' }, { uri: 'file:///b.png.jpg' }],
+  });
+  expect(launchImageLibrary).toHaveBeenCalledWith({
+    mediaType: 'photo',
+    selectionLimit: 4,
+  });
+  expect(resize).toHaveBeenCalledWith(
+    'file:///a.heic',
+    1600,
+    1600,
+    'JPEG',
+    expect.any(Number),
+    0,
+    null,
+    false,
+    { mode: 'contain', onlyScaleDown: true },
+  );
+});
+
+it('lowers the quality until the photo is small enough', async () => {
+  galleryGives('file:///noisy');
+  resize.mockImplementation(async (_uri, _width, _height, _format, quality) =>
+    resized(`at ${quality}`, LIMITS.photoBytes + quality - 60),
+  );
+  expect(await pickPhotos('gallery', 1)).toEqual({
+    photos: [{ uri: 'at 60' }],
+  });
+});
+
+it('keeps the good photos beside an unreadable one', async () => {
+  galleryGives('file:///text', 'file:///good');
+  resize.mockRejectedValueOnce(new Error('Unable to load source image'));
+  expect(await pickPhotos('gallery', 6)).toEqual({
+    photos: [{ uri: 'file:///good.jpg' }],
+    problem: 'unreadable',
+  });
+});
+
+it('tells cancelling from a missing camera', async () => {
+  jest
+    .mocked(launchCamera)
+    .mockResolvedValueOnce({ didCancel: true })
+    .mockResolvedValueOnce({ errorCode: 'camera_unavailable' });
+  expect(await pickPhotos('camera', 1)).toEqual({ photos: [] });
+  expect(await pickPhotos('camera', 1)).toEqual({
+    photos: [],
+    problem: 'unavailable',
+  });
+  expect(request).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 2 : 0);
+});
+
+describe('when the camera is refused', () => {
+  async function pickAndAnswer(choice: string) {
+    if (Platform.OS === 'ios')
+      jest.mocked(request).mockResolvedValue(RESULTS.BLOCKED);
+    else
+      jest.mocked(launchCamera).mockResolvedValue({ errorCode: 'permission' });
+    const alert = jest.spyOn(Alert, 'alert');
+    const picking = renderHook(usePhotoPicker, { wrapper }).result.current(
+      'camera',
+      6,
+    );
+
+    await waitFor(() => expect(alert).toHaveBeenCalled());
+    const [title, , buttons] = alert.mock.calls[0];
+    expect(title).toBe('No access to the camera');
+    act(() => buttons!.find(({ text }) => text === choice)!.onPress!());
+    return picking;
+  }
+
+  it('leads to the settings', async () => {
+    expect(await pickAndAnswer('Open settings')).toEqual([]);
+    expect(Linking.openSettings).toHaveBeenCalled();
+  });
+
+  it('still offers the gallery', async () => {
+    galleryGives('file:///a');
+    expect(await pickAndAnswer('Choose photos')).toEqual([
+      { uri: 'file:///a.jpg' },
+    ]);
+  });
+});
+
+it('opens the viewer on the tapped photo, with a labelled way out', async () => {
+  const onClose = jest.fn();
+  render(
+    <PhotoViewer
+      uris={['file:///a', 'file:///b']}
+      firstIndex={1}
+      onClose={onClose}
+    />,
+    { wrapper },
+  );
+  // The library measures each photo after it mounts.
+  await act(async () => {});
+  expect(screen.getByText('2 / 2')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  expect(onClose).toHaveBeenCalled();
+});

@@ -1,0 +1,4 @@
+/** A phone gives no chance to ask before the app closes. */
+export function askBeforeUnload(): (() => void) | undefined {
+  return undefined;
+}

@@ -1,0 +1,6 @@
+/** Has the browser ask before it closes or reloads the page, until the returned function is called. */
+export function askBeforeUnload(): () => void {
+  const ask = (event: BeforeUnloadEvent): void => event.preventDefault();
+  window.addEventListener('beforeunload', ask);
+  return () => window.removeEventListener('beforeunload', ask);
+}

@@ -1,0 +1,24 @@
+import type { Page } from '@playwright/test';
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+export const field = (page: Page, name: string) =>
+  page.getByRole('textbox', { name, exact: true });
+
+export const storedText = (page: Page) =>
+  page.evaluate(() => JSON.stringify({ ...localStorage }));
+
+export async function addPhotos(
+  page: Page,
+  ...files: { name: string; mimeType: string; buffer: Buffer }[]
+) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose photos').click();
+  await (await chooser).setFiles(files);
+}
+
+export async function say(page: Page, text: string) {
+  await field(page, 'Message').fill(text);
+  await field(page, 'Message').press('Enter');
+}
