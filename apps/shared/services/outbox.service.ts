@@ -1,5 +1,5 @@
 import { v4 as uuid } from 'uuid';
-import type { Message, OutgoingMessage } from '../schemas';
+import type { Acknowledgement, Message, OutgoingMessage } from '../schemas';
 import { CallFailure, type FailureCode } from './call-failure';
 import type { LiveSocket } from './live.service';
 import { readJson, writeJson, type KeyValueStore } from './storage.service';
@@ -130,9 +130,14 @@ export class Outbox {
     conversationId,
     text,
   }: UnsentMessage): Promise<void> {
-    const answer = await this.socket
+    // Socket.IO loses the answer's type behind `timeout`.
+    const answer = (await this.socket
       .timeout(ANSWER_TIME_LIMIT_MS)
-      .emitWithAck('send', { clientId, conversationId, text });
+      .emitWithAck('send', {
+        clientId,
+        conversationId,
+        text,
+      })) as Acknowledgement<Message>;
     if ('data' in answer) {
       this.onDelivered(answer.data);
       return this.remove(clientId);

@@ -150,6 +150,24 @@ test('a draft survives a failed upload and a reload, and uploads each photo once
   expect(await storedText(page)).not.toContain('Ring twice');
 });
 
+test('an old draft whose upload the server has forgotten is uploaded again', async ({
+  api,
+  openWindow,
+}) => {
+  const giver = await api.createAccount('Marie', { home: PARIS });
+  const page = await openWindow(giver, { path: 'post' });
+  await page.route(
+    '**/media',
+    route => route.fulfill({ json: { data: { key: 'forgotten', url: '' } } }),
+    { times: 1 },
+  );
+  await fillDraft(page);
+  await publish(page);
+  expect(await ownItems(api, giver)).toMatchObject([
+    { photoUrls: { length: 2 } },
+  ]);
+});
+
 test('a lost answer does not post twice, and keeps the edits made since', async ({
   api,
   openWindow,

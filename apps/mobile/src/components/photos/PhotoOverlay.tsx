@@ -12,7 +12,7 @@ import {
 import { CORNER, SIZE, SPACE } from '@item-sharing/shared/constants';
 import { usePalette } from '@item-sharing/shared/contexts';
 
-interface ButtonProps {
+interface OverlayButtonProps {
   icon: IconDefinition;
   label: string;
   onPress: () => void;
@@ -25,7 +25,7 @@ export function OverlayButton({
   label,
   onPress,
   style,
-}: ButtonProps): ReactElement {
+}: OverlayButtonProps): ReactElement {
   const colors = usePalette();
   return (
     <Tappable
