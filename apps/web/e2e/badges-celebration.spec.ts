@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from './support';
+import { card, setInFront } from './support/discover';
 import { celebration, figure, giveMany, giverAndSeeker } from './support/gifts';
 import { button } from './support/giving';
+import { openTab } from './support/signing-up';
 
 const CLAIM = '**/me/celebration';
-const tab = (page: Page, name: string) =>
-  page.getByRole('tab', { name, exact: true });
 
 /** Waits well past the pause before a window claims a badge. */
 async function expectNoCelebration(...pages: Page[]) {
@@ -16,7 +16,7 @@ async function expectNoCelebration(...pages: Page[]) {
 }
 
 async function openGiveDialog(page: Page, title: string) {
-  await tab(page, 'Profile').click();
+  await openTab(page, 'Profile');
   await button(page, new RegExp(`^${title}`)).click();
   await button(page, 'Mark as given').click();
   return page.getByRole('dialog', { name: 'Mark as given?' });
@@ -109,10 +109,7 @@ test('acceptance check 7: reserve and give', async ({ api, openWindow }) => {
   const { giver, seeker } = await giverAndSeeker(api);
   const chat = await api.startChat(seeker, await api.postItem(giver));
   const seeking = await openWindow(seeker);
-  const card = seeking
-    .getByTestId('feed')
-    .getByRole('button', { name: /^Oak chair/ });
-  await expect(card).toBeVisible();
+  await expect(card(seeking, 'Oak chair')).toBeVisible();
 
   const giving = await openWindow(giver, { path: `chats/${chat.id}` });
   await button(giving, 'Reserve for this person').click();
@@ -128,9 +125,9 @@ test('acceptance check 7: reserve and give', async ({ api, openWindow }) => {
   await button(giving, 'Continue').click();
 
   await expect(seeking.getByText('Nothing here yet')).toBeVisible();
-  await expect(card).toHaveCount(0);
-  await tab(seeking, 'Profile').click();
-  await tab(seeking, 'Collected').click();
+  await expect(card(seeking, 'Oak chair')).toHaveCount(0);
+  await openTab(seeking, 'Profile');
+  await openTab(seeking, 'Collected');
   await expect(button(seeking, /^Oak chair/)).toBeVisible();
   await expect(figure(seeking, '1 item collected')).toBeVisible();
   await expect(seeking.getByText('No badge yet')).toBeVisible();
@@ -253,6 +250,21 @@ test('a device with an old cache does not repeat what another has celebrated', a
   await stale.unroute(CLAIM);
   await stale.reload();
   await expectNoCelebration(stale);
+});
+
+test('a badge earned while the app is in the background waits for its return', async ({
+  api,
+  openWindow,
+}) => {
+  const { giver, seeker } = await giverAndSeeker(api);
+  const page = await openWindow(giver, { path: 'profile' });
+  await expect(page.getByText('No badge yet')).toBeVisible();
+  await setInFront(page, false);
+  await giveMany(api, giver, seeker, 1);
+  await expectNoCelebration(page);
+
+  await setInFront(page, true);
+  await expect(celebration(page, 'Beginner')).toBeVisible();
 });
 
 for (const reducedMotion of ['no-preference', 'reduce'] as const) {

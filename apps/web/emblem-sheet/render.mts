@@ -27,7 +27,7 @@ try {
   await page.goto(server.resolvedUrls!.local[0]!);
   const picture = await page.locator('#sheet').screenshot();
   await sharp(picture)
-    .png({ compressionLevel: 9 })
+    .png({ palette: true })
     .toFile(join(ROOT, 'docs/images/emblems.png'));
 } finally {
   await browser.close();

@@ -14,7 +14,9 @@ import { SIZE } from '../../constants';
 import type { Badge } from '../../rules';
 import { BACKDROP_SIDE, Confetti, Night, Rays } from './emblem/Backdrop';
 import { Emblem } from './emblem/Emblem';
-import { centredSquare } from './emblem/shapes';
+import { centredBox } from './emblem/shapes';
+
+const HEIGHT = 200;
 
 /** Lets the dialog fade in first. */
 const PAUSE_MS = 200;
@@ -69,17 +71,17 @@ export function BadgeStage({ badge, arrives = false }: Props): ReactElement {
   return (
     <View aria-hidden style={styles.stage}>
       <View style={styles.layer}>
-        <Sheet side={SIZE.column}>
+        <Sheet width={SIZE.column} height={HEIGHT}>
           <Night badge={badge} />
         </Sheet>
       </View>
       <Animated.View style={[styles.layer, raysMotion]}>
-        <Sheet side={BACKDROP_SIDE}>
+        <Sheet width={BACKDROP_SIDE} height={BACKDROP_SIDE}>
           <Rays badge={badge} />
         </Sheet>
       </Animated.View>
       <Animated.View style={[styles.layer, confettiMotion]}>
-        <Sheet side={BACKDROP_SIDE}>
+        <Sheet width={BACKDROP_SIDE} height={BACKDROP_SIDE}>
           <Confetti badge={badge} />
         </Sheet>
       </Animated.View>
@@ -91,14 +93,16 @@ export function BadgeStage({ badge, arrives = false }: Props): ReactElement {
 }
 
 function Sheet({
-  side,
+  width,
+  height,
   children,
 }: {
-  side: number;
+  width: number;
+  height: number;
   children: ReactNode;
 }): ReactElement {
   return (
-    <Svg width={side} height={side} viewBox={centredSquare(side)}>
+    <Svg width={width} height={height} viewBox={centredBox(width, height)}>
       {children}
     </Svg>
   );
@@ -106,7 +110,7 @@ function Sheet({
 
 const styles = StyleSheet.create({
   stage: {
-    height: 200,
+    height: HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

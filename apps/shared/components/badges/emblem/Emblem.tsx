@@ -6,7 +6,7 @@ import { EmblemArt } from './EmblemArt';
 import { LockedArt } from './LockedArt';
 import { MiniatureArt } from './MiniatureArt';
 import { EMBLEM_SIDE, OUTLINES } from './outlines';
-import { centredSquare } from './shapes';
+import { centredBox } from './shapes';
 
 /** Below this size the ornaments and leaves would blur. */
 const DETAILED_FROM = 32;
@@ -28,7 +28,7 @@ export const Emblem = memo(function Emblem({
   const Earned = isDetailed ? EmblemArt : MiniatureArt;
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox={centredSquare(side)}>
+      <Svg width={size} height={size} viewBox={centredBox(side, side)}>
         {locked ? (
           <LockedArt badge={badge} isDetailed={isDetailed} />
         ) : (

@@ -13,9 +13,9 @@ export function disc(radius: number, x = 0, y = 0): string {
   return `M${x - radius} ${y}${half} ${2 * radius} 0${half} ${-2 * radius} 0Z`;
 }
 
-/** The viewBox of a square around 0,0. */
-export function centredSquare(side: number): string {
-  return `${-side / 2} ${-side / 2} ${side} ${side}`;
+/** The viewBox of a drawing around 0,0. */
+export function centredBox(width: number, height: number): string {
+  return `${-width / 2} ${-height / 2} ${width} ${height}`;
 }
 
 export type Placement = readonly [
