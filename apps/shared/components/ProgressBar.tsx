@@ -10,15 +10,9 @@ interface Props {
   reading: string;
   /** From 0 to 1. */
   fraction: number;
-  color?: string;
 }
 
-export function ProgressBar({
-  label,
-  reading,
-  fraction,
-  color,
-}: Props): ReactElement {
+export function ProgressBar({ label, reading, fraction }: Props): ReactElement {
   const colors = usePalette();
   const percent = Math.round(fraction * 100);
   return (
@@ -40,7 +34,7 @@ export function ProgressBar({
         <View
           style={[
             styles.track,
-            { width: `${percent}%`, backgroundColor: color ?? colors.primary },
+            { width: `${percent}%`, backgroundColor: colors.primary },
           ]}
         />
       </View>

@@ -9,11 +9,10 @@ import {
 } from '@item-sharing/shared/components';
 import {
   Emblem,
-  useBadgeTint,
   useBadgeWording,
 } from '@item-sharing/shared/components/badges';
 import { SPACE } from '@item-sharing/shared/constants';
-import { progressOf, type BadgeProgress } from '@item-sharing/shared/rules';
+import { progressOf } from '@item-sharing/shared/rules';
 
 /** The way to the next badge: an invitation before the first gift, and thanks after the last badge. */
 export function NextBadge({
@@ -23,6 +22,7 @@ export function NextBadge({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { progress } = useBadgeWording();
   const ahead = progressOf(givenCount);
   if (!ahead) return <Words centred>{t('badges.progress.summit')}</Words>;
 
@@ -34,7 +34,7 @@ export function NextBadge({
           {isNew ? (
             <Words>{t('badges.progress.invite')}</Words>
           ) : (
-            <Bar givenCount={givenCount} ahead={ahead} />
+            <ProgressBar {...progress(givenCount, ahead)} fraction={ahead.fraction} />
           )}
         </View>
         <Emblem badge={ahead.next} size={52} locked />
@@ -48,24 +48,6 @@ export function NextBadge({
         />
       )}
     </>
-  );
-}
-
-function Bar({
-  givenCount,
-  ahead,
-}: {
-  givenCount: number;
-  ahead: BadgeProgress;
-}): ReactElement {
-  const { progress } = useBadgeWording();
-  const { ink } = useBadgeTint(ahead.next);
-  return (
-    <ProgressBar
-      {...progress(givenCount, ahead)}
-      fraction={ahead.fraction}
-      color={ink}
-    />
   );
 }
 
