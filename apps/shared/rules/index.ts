@@ -9,6 +9,7 @@ export * from './languages';
 export * from './limits';
 export * from './numbers';
 export * from './origin';
+export * from './refusals';
 export * from './search';
 export * from './sections';
 export * from './text';

@@ -1,4 +1,5 @@
-import { REFUSAL_STATUS, type Failure, type RefusalCode } from '../schemas';
+import { REFUSAL_STATUS, type RefusalCode } from '../rules';
+import type { Failure } from '../schemas';
 
 export type FailureCode = RefusalCode | 'unreachable' | 'timed_out';
 

@@ -1,4 +1,5 @@
-import type { Failure, RefusalCode } from '@item-sharing/shared/schemas';
+import type { RefusalCode } from '@item-sharing/shared/rules';
+import type { Failure } from '@item-sharing/shared/schemas';
 
 /** An answer of "no" that the client can act on. Any other error is a fault of the server. */
 export class Refusal extends Error {

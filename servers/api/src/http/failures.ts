@@ -1,4 +1,4 @@
-import { REFUSAL_STATUS } from '@item-sharing/shared/schemas';
+import { REFUSAL_STATUS } from '@item-sharing/shared/rules';
 import type {
   FastifyError,
   FastifyReply,
