@@ -25,8 +25,8 @@ body {
   flex-direction: column;
 }
 
-/* This blue keeps a contrast of 3:1 on both themes' grounds. */
-:focus-visible {
+/* This blue keeps a contrast of 3:1 on both themes' grounds. Text fields draw their own. */
+:focus-visible:not(textarea, input:not([type='range'])) {
   outline: 2px solid #0a84ff;
   outline-offset: 1px;
 }

@@ -36,6 +36,7 @@ export function LanguagePicker({
   const inputWeb = {
     ...input,
     appearance: 'none',
+    fontFamily: 'System',
     backgroundColor: colors.background,
   } as TextStyle;
   return (

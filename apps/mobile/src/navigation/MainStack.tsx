@@ -1,13 +1,8 @@
-import {
-  DarkTheme,
-  DefaultTheme,
-  NavigationContainer,
-  type Theme,
-} from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppearance } from '@item-sharing/shared/contexts';
+import { Platform } from 'react-native';
 import { useRefreshItems, useServerEvent } from '@item-sharing/shared/hooks';
 import { BadgeCelebration } from '../components/badges/BadgeCelebration';
 import { ChatScreen } from '../screens/ChatScreen';
@@ -15,28 +10,12 @@ import { EditItemScreen } from '../screens/EditItemScreen';
 import { ImpactScreen } from '../screens/ImpactScreen';
 import { ItemDetailScreen } from '../screens/ItemDetailScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { BrowserBackButton } from './BrowserBackButton';
 import { MainTabs } from './MainTabs';
 import { BROWSER_PATHS, type StackRoutes } from './routes';
+import { useNavigationTheme } from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
-
-function useNavigationTheme(): Theme {
-  const { colors, scheme } = useAppearance();
-  return useMemo(
-    () => ({
-      ...(scheme === 'dark' ? DarkTheme : DefaultTheme),
-      colors: {
-        primary: colors.primary,
-        background: colors.background,
-        card: colors.background,
-        text: colors.text,
-        border: colors.divider,
-        notification: colors.error,
-      },
-    }),
-    [colors, scheme],
-  );
-}
 
 export function MainStack(): ReactElement {
   const { t } = useTranslation();
@@ -58,6 +37,7 @@ export function MainStack(): ReactElement {
           headerTitleAlign: 'center',
           headerBackButtonDisplayMode: 'minimal',
           headerBackTitle: t('common.back'),
+          headerLeft: Platform.select({ web: () => <BrowserBackButton /> }),
         }}
       >
         <Stack.Screen

@@ -12,7 +12,7 @@ export const account: typeof english = {
   create: {
     title: '¿Crear una cuenta?',
     body: 'Ninguna cuenta usa todavía {{email}}.',
-    confirm: 'Crear cuenta',
+    confirm: 'Crear',
   },
   recover: {
     open: '¿Has olvidado la contraseña?',

@@ -13,7 +13,7 @@ export const account: typeof english = {
   create: {
     title: 'Créer un compte\u00a0?',
     body: 'Aucun compte n’utilise encore {{email}}.',
-    confirm: 'Créer le compte',
+    confirm: 'Créer',
   },
   recover: {
     open: 'Mot de passe oublié\u00a0?',
