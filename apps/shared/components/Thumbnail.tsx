@@ -1,14 +1,9 @@
 import type { ReactElement } from 'react';
-import {
-  Image,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { CATEGORY_ICONS } from '../constants';
 import { usePalette, useSession } from '../contexts';
 import type { ItemSummary } from '../schemas';
+import { CoverPhoto } from './CoverPhoto';
 import { Icon } from './Icon';
 
 interface Props {
@@ -26,10 +21,7 @@ export function Thumbnail({ item, style }: Props): ReactElement {
       style={[styles.frame, { backgroundColor: colors.surface }, style]}
     >
       {item.thumbnailUrl ? (
-        <Image
-          source={{ uri: session.urlOf(item.thumbnailUrl) }}
-          style={StyleSheet.absoluteFill}
-        />
+        <CoverPhoto uri={session.urlOf(item.thumbnailUrl)} />
       ) : (
         <Icon
           icon={CATEGORY_ICONS[item.category]}
