@@ -52,7 +52,7 @@ function NamedEmblem({ badge }: { badge: Badge }): ReactElement {
   return (
     <View style={[styles.pill, { backgroundColor: wash }]}>
       <Emblem badge={badge} size={22} />
-      <Words size="small" strong style={{ color: ink }}>
+      <Words size="small" strong style={[styles.name, { color: ink }]}>
         {badgeName(badge)}
       </Words>
     </View>
@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  name: { flexShrink: 1 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

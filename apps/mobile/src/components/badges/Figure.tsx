@@ -17,7 +17,8 @@ export function Figure({ amount, caption }: Props): ReactElement {
       style={styles.figure}
     >
       <Words centred style={styles.amount}>
-        {amount}
+        {/* Too wide for its column, an amount breaks before its unit rather than inside it. */}
+        {amount.replace('\u00a0', ' ')}
       </Words>
       <Words size="small" tone="muted" centred>
         {caption}

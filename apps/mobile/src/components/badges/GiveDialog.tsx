@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Dialog, Words } from '@item-sharing/shared/components';
 import {
   Emblem,
-  useBadgeTint,
   useBadgeWording,
 } from '@item-sharing/shared/components/badges';
 import { CORNER, SPACE } from '@item-sharing/shared/constants';
-import { useAccount } from '@item-sharing/shared/contexts';
+import { useAccount, usePalette } from '@item-sharing/shared/contexts';
 import { useWording } from '@item-sharing/shared/hooks';
 import { badgeEarnedBetween, type Badge } from '@item-sharing/shared/rules';
 import type { ItemSummary, Person } from '@item-sharing/shared/schemas';
@@ -51,12 +50,12 @@ export function GiveDialog({ item, recipient, onClose }: Props): ReactElement {
 
 function BadgeInReach({ badge }: { badge: Badge }): ReactElement {
   const { t } = useTranslation();
-  const { ink, wash } = useBadgeTint(badge);
+  const colors = usePalette();
   const { badgeName } = useBadgeWording();
   return (
-    <View style={[styles.promise, { backgroundColor: wash }]}>
+    <View style={[styles.promise, { backgroundColor: colors.primaryWash }]}>
       <Emblem badge={badge} size={52} />
-      <Words strong style={[styles.text, { color: ink }]}>
+      <Words strong style={styles.text}>
         {t('badges.give.earns', { badge: badgeName(badge) })}
       </Words>
     </View>

@@ -34,7 +34,10 @@ export function NextBadge({
           {isNew ? (
             <Words>{t('badges.progress.invite')}</Words>
           ) : (
-            <ProgressBar {...progress(givenCount, ahead)} fraction={ahead.fraction} />
+            <ProgressBar
+              {...progress(givenCount, ahead)}
+              fraction={ahead.fraction}
+            />
           )}
         </View>
         <Emblem badge={ahead.next} size={52} locked />

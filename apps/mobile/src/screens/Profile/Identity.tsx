@@ -26,7 +26,7 @@ export function Identity(): ReactElement {
             <Words tone="muted">{t('badges.none')}</Words>
           )}
         </View>
-        {badge && <Emblem badge={badge} size={76} />}
+        {badge && <Emblem badge={badge} size={68} />}
       </View>
       {account.status === 'suspended' && (
         <View
