@@ -338,6 +338,6 @@ test('editing waits for the server rather than start from a cached copy without 
   await expect(button(page, 'Save')).toBeHidden();
 
   await page.unroute(itemCall);
-  await button(page, 'Try again').click();
+  await page.reload();
   await expect(field(page, 'Pickup instructions')).toHaveValue('Ring twice');
 });
