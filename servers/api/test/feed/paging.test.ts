@@ -3,11 +3,14 @@ import {
   distanceMetres,
   FEED_SORTS,
   pointAt,
+  publicPointOf,
 } from '@item-sharing/shared/rules';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { Random } from '../../bench/support/random';
-import { Shelf, USERS } from './shelf';
+import { parseCards } from '../../src/db/repositories/feed/cards';
+import { findPage } from '../../src/db/repositories/feed/find-page';
+import { searchOf, Shelf, USERS } from './shelf';
 
 const PLACES = {
   Paris: { lat: 48.8566, lng: 2.3522 },
@@ -153,4 +156,26 @@ describe.each(FEED_SORTS)('paging by %s', sort => {
     expect(found).toHaveLength(distances.lastIndexOf(reachMetres) + 1);
     expect(found.length).toBeLessThan(ring.length);
   });
+});
+
+it('carries coordinates through the cards to the last digit', () => {
+  const degrees = fc
+    .double({ min: -90, max: 90, noNaN: true })
+    .map(value => value + 0);
+  const random = new Random(5);
+  const points = [
+    ...fc.sample(fc.record({ lat: degrees, lng: degrees }), {
+      seed: 1,
+      numRuns: 500,
+    }),
+    ...Array.from({ length: 2_000 }, () =>
+      pointAt(PLACES.Paris, random.between(0, 2e7), random.between(0, 360)),
+    ),
+  ];
+  const { index } = new Shelf().add(...points);
+  const { cardsJson } = findPage(
+    index,
+    searchOf({ sort: 'newest', limit: points.length }),
+  );
+  expect(parseCards(cardsJson).map(publicPointOf).reverse()).toEqual(points);
 });

@@ -61,7 +61,7 @@ describe("the feed's query plans", () => {
 
   it('read a card and its giver by key, in one statement for the page', () => {
     expect(planOf(CARDS_SQL)).toMatch(
-      /items USING INTEGER PRIMARY KEY.*\n.*users USING INTEGER PRIMARY KEY/,
+      /COVERING INDEX feed_cards \(cell=\? AND key=\?.*\n.*users USING INTEGER PRIMARY KEY/,
     );
   });
 

@@ -4,6 +4,7 @@ import { BruteForce } from '../../bench/support/brute-force';
 import { Stock, type StockItem } from '../../bench/support/stock';
 import { applyMigrations } from '../../src/db/migrate';
 import { MIGRATIONS } from '../../src/db/migrations';
+import { parseCards } from '../../src/db/repositories/feed/cards';
 import { FeedIndex } from '../../src/db/repositories/feed/feed-index';
 import type { FeedSearch } from '../../src/db/repositories/feed/feed-search';
 import { findPage } from '../../src/db/repositories/feed/find-page';
@@ -64,7 +65,7 @@ export class Shelf {
     const ids: string[] = [];
     do {
       const { cardsJson, next } = findPage(this.index, search);
-      const items: { id: string }[] = JSON.parse(cardsJson);
+      const items = parseCards(cardsJson);
       if (next && items.length !== search.limit)
         throw new Error('A short page is not the last');
       if (search.after && items.length === 0)

@@ -15,8 +15,12 @@ CREATE INDEX feed_by_category ON items (category, cell, created_at, ${FEED_COLUM
   WHERE state = 'available';
 CREATE INDEX feed_with_text ON items (cell, created_at, category, ${FEED_COLUMNS}, search_text)
   WHERE state = 'available';
-CREATE INDEX feed_by_time ON items (created_at, key, category, ${FEED_COLUMNS})
+CREATE INDEX feed_by_time ON items (created_at, key, cell, category, ${FEED_COLUMNS})
   WHERE state = 'available';
+-- Neighbours' cards share a few pages here, where the table would need a page for each.
+CREATE INDEX feed_cards ON items (
+  cell, key, id, title, category, first_photo_key, public_lat, public_lng, area_label, created_at, owner_key
+) WHERE state = 'available';
 
 CREATE VIRTUAL TABLE item_trigrams USING fts5(
   text, content='', columnsize=0, detail=none, tokenize='trigram case_sensitive 1'

@@ -20,7 +20,9 @@ interface Batch {
 }
 
 /** A batch is cut into cells of at most this part of it, so that it is roughly a disc. */
-const CELLS_PER_BATCH = 3;
+const CELLS_PER_BATCH = 6;
+/** The sample says too little about a smaller cell to be worth splitting it. */
+const SMALL_CELL_ITEMS = 2 * SAMPLE_ONE_IN;
 /** What a cell with no sampled item is taken to hold. */
 const UNSEEN_ITEMS = SAMPLE_ONE_IN / 4;
 /** Covers the rounding in `greatestSquaredChord`. */
@@ -60,7 +62,10 @@ export class CellWalk {
       if (chord < minChord && this.liesWithin(cell, minChord)) continue;
 
       const held = this.density.itemsIn(cell);
-      if (held > items / CELLS_PER_BATCH && cell.span > 1) {
+      if (
+        held > Math.max(items / CELLS_PER_BATCH, SMALL_CELL_ITEMS) &&
+        cell.span > 1
+      ) {
         this.split(cell);
       } else {
         taken.push(cell);

@@ -4,6 +4,7 @@ import type { CellRange } from './cell-walk';
 import { Density } from './density';
 import type { FeedSearch } from './feed-search';
 import {
+  BLOCKED_SQL,
   candidatesSql,
   CARDS_SQL,
   CELL_SAMPLE_SQL,
@@ -13,7 +14,7 @@ import {
   WITH_TRIGRAMS_SQL,
   type Source,
 } from './feed-sql';
-import type { Bounds, Candidate } from './shortlist';
+import type { Bounds, Candidate, Entry } from './shortlist';
 import { unitVectorOf } from './sphere';
 import { TextSample } from './text-sample';
 
@@ -78,11 +79,16 @@ export class FeedIndex {
     return null;
   }
 
-  /** A JSON array of `ItemSummaryRow`, in the order of the keys. */
-  cardsJson(keys: number[]): string {
-    return this.prepared(CARDS_SQL)
-      .pluck()
-      .get({ list: JSON.stringify(keys) }) as string;
+  /** The users whom the viewer blocks or is blocked by. */
+  blockedWith(viewerKey: number): Set<number> {
+    return new Set(
+      this.prepared(BLOCKED_SQL).pluck().all({ viewerKey }) as number[],
+    );
+  }
+
+  cardsJson(entries: Entry[]): string {
+    const list = JSON.stringify(entries.map(({ cell, key }) => [cell, key]));
+    return this.prepared(CARDS_SQL).pluck().get({ list }) as string;
   }
 
   /** Each of these lists every match, and maybe more: the long words together, or one short word. */
@@ -132,7 +138,6 @@ function parametersOf(
     maxSquared: bounds.maxChord ** 2,
     earliest: bounds.earliest,
     latest: bounds.latest,
-    viewerKey: search.viewerKey,
     categories: JSON.stringify(search.categories),
     list: JSON.stringify(list),
   };

@@ -17,11 +17,6 @@ const SOURCES = {
 };
 export type Source = keyof typeof SOURCES;
 
-const NOT_BLOCKED = `
-  owner_key NOT IN (
-    SELECT blocked_key FROM blocks WHERE blocker_key = :viewerKey
-    UNION ALL SELECT blocker_key FROM blocks WHERE blocked_key = :viewerKey)`;
-
 export function candidatesSql(
   source: Source,
   { categories, words }: Pick<FeedSearch, 'categories' | 'words'>,
@@ -34,23 +29,26 @@ export function candidatesSql(
       ? ['+category IN (SELECT value FROM json_each(:categories))']
       : []),
     ...words.map(() => 'instr(search_text, ?)'),
-    NOT_BLOCKED,
   ];
   return `
-    SELECT items.key, public_lat, public_lng, created_at FROM ${SOURCES[source]}
+    SELECT items.key, cell, owner_key, public_lat, public_lng, created_at FROM ${SOURCES[source]}
     WHERE ${conditions.join(' AND ')}
     ${source === 'newest' ? 'ORDER BY created_at DESC, items.key DESC' : ''}`;
 }
 
-/** The list is the outer loop, so the cards keep its order. */
+/** Each `CardRow` for a list of `[cell, key]`. The list is the outer loop, so its order is kept. */
 export const CARDS_SQL = `
-  SELECT json_group_array(json_object(
-    'id', items.id, 'title', title, 'category', category, 'state', state,
-    'first_photo_key', first_photo_key, 'public_lat', public_lat, 'public_lng', public_lng,
-    'area_label', area_label, 'created_at', items.created_at,
-    'owner_id', users.id, 'owner_name', display_name, 'owner_avatar_key', avatar_key,
-    'owner_given_count', given_count))
-  FROM ${SOURCES.keys} CROSS JOIN users ON users.key = owner_key`;
+  SELECT json_group_array(json_array(
+    items.id, title, category, first_photo_key, public_lat, public_lng, area_label, items.created_at,
+    users.id, display_name, avatar_key, given_count))
+  FROM json_each(:list) AS listed
+  CROSS JOIN items INDEXED BY feed_cards ON cell = listed.value ->> 0 AND items.key = listed.value ->> 1
+  CROSS JOIN users ON users.key = owner_key
+  WHERE state = 'available'`;
+
+export const BLOCKED_SQL = `
+  SELECT blocked_key FROM blocks WHERE blocker_key = :viewerKey
+  UNION ALL SELECT blocker_key FROM blocks WHERE blocked_key = :viewerKey`;
 
 export const WITH_TRIGRAMS_SQL =
   'SELECT rowid FROM item_trigrams WHERE item_trigrams MATCH :term LIMIT :limit';

@@ -1,9 +1,6 @@
 import { join } from 'node:path';
 import { Piscina } from 'piscina';
-import {
-  toItemSummary,
-  type ItemSummaryRow,
-} from '../../../views/item-summary.view';
+import { parseCards } from './cards';
 import type { FeedPage, FeedSearch } from './feed-search';
 import type { FoundPage } from './find-page';
 
@@ -37,8 +34,7 @@ export function openFeedReaders(databaseFile: string): FeedRepository {
     async find(search) {
       const pool = search.words.length > 0 ? searching : browsing;
       const { cardsJson, next } = await pool.run(search);
-      const rows = JSON.parse(cardsJson) as ItemSummaryRow[];
-      return { items: rows.map(toItemSummary), next };
+      return { items: parseCards(cardsJson), next };
     },
     close: async () =>
       void (await Promise.all([browsing.close(), searching.close()])),

@@ -13,7 +13,7 @@ export interface FoundPage {
 
 /** The first read of cells should hold this many pages of matches. Each later read is larger. */
 const FIRST_BATCH_PAGES = 1.5;
-const BATCH_GROWTH = 4;
+const BATCH_GROWTH = 2;
 /** Bounds the memory that one read can take. */
 const MAX_BATCH_ITEMS = 100_000;
 /** Reading an item by its key costs as much as scanning this many in an index. */
@@ -31,7 +31,7 @@ class PageFinder {
     private readonly search: FeedSearch,
   ) {
     const { categories, words } = search;
-    this.shortlist = new Shortlist(search);
+    this.shortlist = new Shortlist(search, index.blockedWith(search.viewerKey));
     this.density = index.density();
     this.categoryShare = this.density.shareOf(categories);
     this.wordShare = words.length > 0 ? index.textSample().shareOf(words) : 1;
@@ -112,7 +112,7 @@ export function findPage(index: FeedIndex, search: FeedSearch): FoundPage {
   const { best, isFull } = new PageFinder(index, search).run();
   const shown = best.slice(0, search.limit);
   return {
-    cardsJson: index.cardsJson(shown.map(({ key }) => key)),
+    cardsJson: index.cardsJson(shown),
     next: (isFull && shown.at(-1)) || null,
   };
 }

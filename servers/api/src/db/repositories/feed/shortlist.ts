@@ -5,10 +5,16 @@ import { chordOf } from './sphere';
 /** An item that passed the database's filters. */
 export type Candidate = [
   key: number,
+  cell: number,
+  ownerKey: number,
   lat: number,
   lng: number,
   createdAt: number,
 ];
+
+export interface Entry extends Position {
+  cell: number;
+}
 
 /** Every item that can still make the page lies within these. */
 export interface Bounds {
@@ -31,9 +37,12 @@ const compare = (a: Position, b: Position): number =>
 export class Shortlist {
   /** One more than a page, which tells whether another page follows. */
   readonly capacity: number;
-  readonly best: Position[] = [];
+  readonly best: Entry[] = [];
 
-  constructor(private readonly search: FeedSearch) {
+  constructor(
+    private readonly search: FeedSearch,
+    private readonly blockedOwners: Set<number>,
+  ) {
     this.capacity = search.limit + 1;
   }
 
@@ -58,17 +67,21 @@ export class Shortlist {
   }
 
   /** A candidate may be offered twice. */
-  offer([key, lat, lng, createdAt]: Candidate): void {
+  offer([key, cell, ownerKey, lat, lng, createdAt]: Candidate): void {
+    if (this.blockedOwners.has(ownerKey)) return;
     const { origin, reachMetres, sort, after } = this.search;
     const metres = distanceMetres(origin, { lat, lng });
-    const position = { rank: sort === 'distance' ? metres : -createdAt, key };
-    if (metres > reachMetres || (after && compare(position, after) <= 0))
-      return;
+    const entry = {
+      rank: sort === 'distance' ? metres : -createdAt,
+      key,
+      cell,
+    };
+    if (metres > reachMetres || (after && compare(entry, after) <= 0)) return;
 
     const index =
-      this.best.findLastIndex(kept => compare(kept, position) <= 0) + 1;
+      this.best.findLastIndex(kept => compare(kept, entry) <= 0) + 1;
     if (index === this.capacity || this.best[index - 1]?.key === key) return;
-    this.best.splice(index, 0, position);
+    this.best.splice(index, 0, entry);
     if (this.best.length > this.capacity) this.best.pop();
   }
 }
