@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@item-sharing/shared/constants';
 import { useOriginFact } from '@item-sharing/shared/contexts/LocationContext';
@@ -26,7 +26,8 @@ function Discover({ browsing }: { browsing: Browsing }): ReactElement {
   const canList = hasOrigin || browsing.section === 'all';
   const feed = useFeed(browsing.filters, canList);
 
-  const openFilters = (): void => setSheet('filters');
+  // Stable, so that the header is not drawn again for each page that loads during a scroll.
+  const openFilters = useCallback(() => setSheet('filters'), []);
   const openOrigin = (): void => setSheet('origin');
   const closeSheet = (): void => setSheet(null);
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@item-sharing/shared/components';
@@ -6,7 +6,7 @@ import { CATEGORY_ICONS, SPACE } from '@item-sharing/shared/constants';
 import { CATEGORIES } from '@item-sharing/shared/rules';
 import type { Browsing } from './useBrowsing';
 
-export function CategoryChips({
+export const CategoryChips = memo(function CategoryChips({
   browsing,
   wrap,
 }: {
@@ -31,7 +31,7 @@ export function CategoryChips({
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', columnGap: SPACE.tight },

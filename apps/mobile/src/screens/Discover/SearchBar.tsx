@@ -1,7 +1,7 @@
 import { faCircleXmark } from '@fortawesome/free-solid-svg-icons/faCircleXmark';
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { faSliders } from '@fortawesome/free-solid-svg-icons/faSliders';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -20,7 +20,10 @@ interface Props {
   onOpenFilters: () => void;
 }
 
-export function SearchBar({ browsing, onOpenFilters }: Props): ReactElement {
+export const SearchBar = memo(function SearchBar({
+  browsing,
+  onOpenFilters,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const colors = usePalette();
   const { typed, setTyped, activeFilterCount: count } = browsing;
@@ -80,7 +83,7 @@ export function SearchBar({ browsing, onOpenFilters }: Props): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.hair },

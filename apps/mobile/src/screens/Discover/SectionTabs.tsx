@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabStrip } from '@item-sharing/shared/components';
 import {
@@ -8,7 +8,7 @@ import {
 } from '@item-sharing/shared/rules';
 import type { Browsing } from './useBrowsing';
 
-export function SectionTabs({
+export const SectionTabs = memo(function SectionTabs({
   browsing,
 }: {
   browsing: Browsing;
@@ -31,4 +31,4 @@ export function SectionTabs({
       onChange={section => browsing.change({ section })}
     />
   );
-}
+});
