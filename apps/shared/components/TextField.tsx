@@ -10,6 +10,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { CORNER, SIZE, SPACE, TEXT_STYLES } from '../constants';
 import { useAppearance } from '../contexts';
 import { TEXT_LIMITS, textLength, type LimitedText } from '../rules';
+import { FieldNote } from './FieldNote';
 import { Words } from './Words';
 
 export interface TextFieldProps extends TextInputProps {
@@ -93,16 +94,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {note && (
-        <Words
-          id={noteId}
-          size="small"
-          tone={error ? 'error' : 'muted'}
-          role={error ? 'alert' : undefined}
-        >
-          {note}
-        </Words>
-      )}
+      <FieldNote id={noteId} hint={hint} error={error} />
     </View>
   );
 }

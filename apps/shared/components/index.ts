@@ -3,6 +3,7 @@ export * from './Avatar';
 export * from './Chip';
 export * from './ChipChoice';
 export * from './Dialog';
+export * from './FieldNote';
 export * from './Frost';
 export * from './FrostedCard';
 export * from './Icon';

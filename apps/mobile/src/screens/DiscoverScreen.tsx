@@ -8,7 +8,7 @@ import { FiltersSheet } from './Discover/filters/FiltersSheet';
 import { OriginSheet } from './Discover/filters/OriginSheet';
 import { OriginBar } from './Discover/OriginBar';
 import { OriginNeeded } from './Discover/OriginNeeded';
-import { SearchBar } from './Discover/SearchBar';
+import { ItemSearch } from './Discover/ItemSearch';
 import { SectionTabs } from './Discover/SectionTabs';
 import { useBrowsing, type Browsing } from './Discover/useBrowsing';
 import { useFeed } from './Discover/useFeed';
@@ -39,7 +39,7 @@ function Discover({ browsing }: { browsing: Browsing }): ReactElement {
           onChangeOrigin={openOrigin}
           onRefresh={feed.refresh}
         />
-        <SearchBar browsing={browsing} onOpenFilters={openFilters} />
+        <ItemSearch browsing={browsing} onOpenFilters={openFilters} />
       </View>
       <SectionTabs browsing={browsing} />
       {canList ? (

@@ -6,7 +6,7 @@ import { SPACE } from '../../constants';
 import { usePalette } from '../../contexts';
 import { FUZZ_METRES } from '../../rules';
 import { Words } from '../Words';
-import { HiddenSpot } from './HiddenSpot';
+import { HiddenSpot } from './SketchMarks';
 
 const SIDE = 84;
 const MIDDLE = SIDE / 2;

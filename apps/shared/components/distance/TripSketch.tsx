@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Line, Path } from 'react-native-svg';
-import { CATEGORY_ICONS, CORNER, SPACE } from '../../constants';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+import { CORNER, SPACE } from '../../constants';
 import { useLanguage, usePalette } from '../../contexts';
 import {
   formatDistance,
@@ -10,13 +10,11 @@ import {
   type Origin,
   type Trip,
 } from '../../rules';
-import { Icon } from '../Icon';
 import { Words } from '../Words';
-import { HiddenSpot } from './HiddenSpot';
-import { layOutSketch, type Disc } from './sketch-layout';
+import { layOutSketch } from './sketch-layout';
+import { Arrow, Emblem, HiddenSpot } from './SketchMarks';
 
 const HEIGHT = 210;
-const EMBLEM = 26;
 const CAPTION = { width: 112, height: 16, offset: 20 };
 
 interface Props {
@@ -118,7 +116,7 @@ function Drawing({
           {t('distance.northMark')}
         </Words>
       </View>
-      {/* In the corner that the viewer leaves free. */}
+      {/* In the corner that the viewer and the circle leave free. */}
       <View
         style={[
           styles.scale,
@@ -141,79 +139,9 @@ function Drawing({
   );
 }
 
-/** Stops at the circle's edge, since the item could be anywhere inside. */
-function Arrow({
-  from,
-  to,
-  bearing,
-}: {
-  from: Disc;
-  to: Disc;
-  bearing: number;
-}): ReactElement | null {
-  const { primary } = usePalette();
-  const tip =
-    Math.hypot(to.x - from.x, to.y - from.y) -
-    Math.max(to.radius, EMBLEM / 2) -
-    4;
-  if (tip < 20) return null;
-  return (
-    <G
-      transform={`translate(${from.x} ${from.y}) rotate(${bearing})`}
-      stroke={primary}
-      strokeWidth={2.5}
-      strokeLinecap="round"
-    >
-      <Line y1={7 - tip} y2={-12} strokeDasharray="0.1 6" />
-      <Path
-        d={`M-5 ${6 - tip} 0 ${-tip} 5 ${6 - tip}`}
-        fill="none"
-        strokeLinejoin="round"
-      />
-    </G>
-  );
-}
-
-/** Names the circle. Where the circle is too small to hold it, the emblem stands in for it. */
-function Emblem({
-  spot,
-  viewer,
-  category,
-}: {
-  spot: Disc;
-  viewer: Disc;
-  category: Category;
-}): ReactElement | null {
-  const { secondary } = usePalette();
-  const hidesViewer =
-    Math.hypot(spot.x - viewer.x, spot.y - viewer.y) < EMBLEM * 0.75;
-  if (hidesViewer) return null;
-  const standsIn = spot.radius < EMBLEM / 2;
-  const place = { left: spot.x - EMBLEM / 2, top: spot.y - EMBLEM / 2 };
-  return (
-    <View
-      style={[styles.emblem, place, standsIn && { backgroundColor: secondary }]}
-    >
-      <Icon
-        icon={CATEGORY_ICONS[category]}
-        size={standsIn ? 14 : 16}
-        tone={standsIn ? 'onPrimary' : 'secondary'}
-      />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   sheet: { height: HEIGHT, borderRadius: CORNER.card, overflow: 'hidden' },
   caption: { position: 'absolute', width: CAPTION.width },
-  emblem: {
-    position: 'absolute',
-    width: EMBLEM,
-    height: EMBLEM,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: EMBLEM / 2,
-  },
   north: {
     position: 'absolute',
     top: SPACE.gap,

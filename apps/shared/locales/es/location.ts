@@ -4,7 +4,7 @@ export const location: typeof english = {
   from: {
     place: 'Desde el lugar elegido',
     device: 'Desde tu posición',
-    lastFix: 'Desde tu última posición',
+    lastFix: 'Última posición',
     home: 'Desde tu casa',
   },
   fromNamed: 'Desde {{name}}',

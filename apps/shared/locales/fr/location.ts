@@ -4,7 +4,7 @@ export const location: typeof english = {
   from: {
     place: 'Depuis le lieu choisi',
     device: 'Depuis votre position',
-    lastFix: 'Depuis votre dernière position',
+    lastFix: 'Dernière position',
     home: 'Depuis chez vous',
   },
   fromNamed: 'Depuis {{name}}',

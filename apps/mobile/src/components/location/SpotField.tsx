@@ -1,7 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, Words } from '@item-sharing/shared/components';
+import {
+  ActionButton,
+  FieldNote,
+  Words,
+} from '@item-sharing/shared/components';
 import { SPACE } from '@item-sharing/shared/constants';
 import { useLocationState } from '@item-sharing/shared/contexts/LocationContext';
 import { isRough } from '@item-sharing/shared/rules';
@@ -32,7 +36,6 @@ export function SpotField({
   const isFixRough = useLocationState(
     ({ fix }) => fix !== null && isRough(fix),
   );
-  const note = error ?? hint;
 
   const choose = (spot: Spot): void => {
     setIsChanging(false);
@@ -64,15 +67,7 @@ export function SpotField({
           onPlace={({ lat, lng, name }) => choose({ lat, lng, label: name })}
         />
       )}
-      {note && (
-        <Words
-          size="small"
-          tone={error ? 'error' : 'muted'}
-          role={error ? 'alert' : undefined}
-        >
-          {note}
-        </Words>
-      )}
+      <FieldNote hint={hint} error={error} />
     </View>
   );
 }

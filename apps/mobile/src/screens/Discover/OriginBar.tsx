@@ -49,12 +49,7 @@ export function OriginBar({
         />
         <View style={styles.words}>
           <View style={styles.headline}>
-            <Words
-              size="section"
-              role="none"
-              numberOfLines={1}
-              style={styles.words}
-            >
+            <Words size="row" strong numberOfLines={1} style={styles.words}>
               {name ?? t('location.unknown')}
             </Words>
             <Icon icon={faChevronDown} size={12} tone="muted" />

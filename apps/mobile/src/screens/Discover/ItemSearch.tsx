@@ -20,7 +20,7 @@ interface Props {
   onOpenFilters: () => void;
 }
 
-export const SearchBar = memo(function SearchBar({
+export const ItemSearch = memo(function ItemSearch({
   browsing,
   onOpenFilters,
 }: Props): ReactElement {

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { Words } from './Words';
+
+interface Props {
+  id?: string;
+  hint?: string;
+  error?: string;
+}
+
+/** The line under a field: its error, else its hint. */
+export function FieldNote({ id, hint, error }: Props): ReactElement | null {
+  const note = error ?? hint;
+  if (!note) return null;
+  return (
+    <Words
+      id={id}
+      size="small"
+      tone={error ? 'error' : 'muted'}
+      role={error ? 'alert' : undefined}
+    >
+      {note}
+    </Words>
+  );
+}
