@@ -55,6 +55,29 @@ describe('searching for words', () => {
     ]);
   });
 
+  it('keeps a sound index through many changes, and no trace of erased text', () => {
+    const items = Array.from({ length: 3_000 }, (_, n) => ({
+      title: `Table ${n} kkk${n % 50}`,
+    }));
+    const busy = new Shelf().add(...items);
+    busy.sqlite.exec(`
+      UPDATE items SET state = 'reserved' WHERE key % 3 = 0;
+      UPDATE items SET state = 'available' WHERE key % 6 = 0;
+      INSERT INTO item_trigrams (item_trigrams) VALUES ('integrity-check')`);
+    for (const words of [['kkk17'], ['299'], ['9']]) {
+      expect(busy.pageThrough({ words })).toEqual(busy.expected({ words }));
+    }
+
+    const traces = busy.sqlite
+      .prepare(
+        `SELECT count(*) FROM item_trigrams_data WHERE instr(block, CAST('kk' AS BLOB))`,
+      )
+      .pluck();
+    expect(traces.get()).toBeGreaterThan(0);
+    busy.sqlite.exec(`UPDATE items SET search_text = ''`);
+    expect(traces.get()).toBe(0);
+  });
+
   it('agrees with brute force on any text', () => {
     const unit = fc.constantFrom(...'aAéeœß中🎸"\'%_*-:^( \n\u200b');
     const titles = fc.array(fc.string({ unit, maxLength: 30 }), {

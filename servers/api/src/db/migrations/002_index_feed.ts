@@ -1,4 +1,4 @@
-/** All that the feed filters and ranks by, so that it reads an item's row only to show it. */
+/** All that the feed filters and ranks by, so that a search by place or time reads no item's row. */
 const FEED_COLUMNS = 'x, y, z, public_lat, public_lng, owner_key';
 
 /** Two spaces make every character the start of a trigram, so short words are indexed too. */
@@ -27,6 +27,8 @@ CREATE VIRTUAL TABLE item_trigrams USING fts5(
 );
 -- Small pages let a rare trigram skip through the long list of a common one.
 INSERT INTO item_trigrams (item_trigrams, rank) VALUES ('pgsz', 500);
+-- Erased text leaves the index at once, not at some later merge.
+INSERT INTO item_trigrams (item_trigrams, rank) VALUES ('secure-delete', 1);
 CREATE VIRTUAL TABLE item_trigram_entries USING fts5vocab(item_trigrams, instance);
 INSERT INTO item_trigrams (rowid, text)
   SELECT key, ${padded('search_text')} FROM items NOT INDEXED WHERE state = 'available';

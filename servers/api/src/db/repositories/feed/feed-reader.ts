@@ -13,6 +13,8 @@ export function openFeedReader(databaseFile: string): FeedReader {
   const sqlite = new Sqlite(databaseFile, { readonly: true });
   sqlite.pragma('automatic_index = OFF');
   sqlite.pragma('temp_store = MEMORY');
+  // The system's file cache serves all threads, and a larger one here measured no faster.
+  sqlite.pragma('cache_size = -6000');
   const index = new FeedIndex(sqlite);
   return {
     find: sqlite.transaction((search: FeedSearch) => findPage(index, search)),

@@ -6,7 +6,7 @@ import { SQUARED_CHORD_SQL } from './sphere';
 
 const IN_RANGE = 'cell >= range.value ->> 0 AND cell < range.value ->> 1';
 
-/** Where candidates come from. Lists are bound as JSON. */
+/** Where candidates come from. Lists are bound as JSON, and the words by position. */
 const SOURCES = {
   cells: `json_each(:list) AS range CROSS JOIN items INDEXED BY feed_by_cell ON ${IN_RANGE}`,
   textCells: `json_each(:list) AS range CROSS JOIN items INDEXED BY feed_with_text ON ${IN_RANGE}`,

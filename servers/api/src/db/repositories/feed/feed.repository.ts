@@ -15,11 +15,14 @@ function openPool(databaseFile: string): Piscina<FeedSearch, FoundPage> {
   return new Piscina({
     filename: join(import.meta.dirname, 'reader-thread.cjs'),
     workerData: { databaseFile },
+    // The thread loads TypeScript by itself.
     execArgv: [],
     minThreads: 0,
     maxThreads: THREADS_PER_POOL,
     idleTimeout: Infinity,
     recordTiming: false,
+    // The default would cost each thread some 25 MB more.
+    resourceLimits: { maxYoungGenerationSizeMb: 6 },
   });
 }
 

@@ -1,4 +1,4 @@
-export function trigramsOf(text: string): string[] {
+function trigramsOf(text: string): string[] {
   const letters = Array.from(text);
   return letters
     .slice(2)
@@ -10,8 +10,10 @@ export class TextSample {
   private readonly trigramCounts = new Map<string, number>();
 
   constructor(private readonly texts: string[]) {
-    for (const trigram of texts.flatMap(trigramsOf)) {
-      this.trigramCounts.set(trigram, this.countOf(trigram) + 1);
+    for (const text of texts) {
+      for (const trigram of trigramsOf(text)) {
+        this.trigramCounts.set(trigram, this.countOf(trigram) + 1);
+      }
     }
   }
 
