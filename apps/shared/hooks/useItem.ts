@@ -7,6 +7,7 @@ import {
 import { useMemo } from 'react';
 import { QUERY_ROOT } from '../constants';
 import { useSession } from '../contexts';
+import { isGone } from '../rules';
 import type { Conversation, Item, ItemSummary, Page } from '../schemas';
 import { fetchItem } from '../services';
 
@@ -40,7 +41,7 @@ export function useListedItem(itemId: string): ItemSummary | undefined {
         })
         .flatMap(([, list]) => list?.pages?.flatMap(page => page.data) ?? [])
         .map(row => ('item' in row ? row.item : row))
-        .find(item => item.id === itemId && item.title !== ''),
+        .find(item => item.id === itemId && !isGone(item)),
     [cache, itemId],
   );
 }

@@ -29,3 +29,8 @@ export const OWNER_TRANSITIONS: Record<
 export function ownerMay(action: OwnerAction, state: ItemState): boolean {
   return OWNER_TRANSITIONS[action].from.includes(state);
 }
+
+/** In lists and chats, the server empties the title of an item that the viewer may no longer see. */
+export function isGone(item: { title: string }): boolean {
+  return item.title === '';
+}

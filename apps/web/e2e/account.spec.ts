@@ -1,6 +1,6 @@
 import { expect, expectAccessible, PARIS, photo, test } from './support';
-import { button, field } from './support/giving';
-import { createAccount, openTab, signIn, signUp } from './support/signing-up';
+import { button, field, openTab } from './support/controls';
+import { createAccount, signIn, signUp } from './support/signing-up';
 
 test('acceptance check 1: empty start', async ({ openWindow }) => {
   const page = await openWindow(null, { position: PARIS });

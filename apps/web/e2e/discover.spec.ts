@@ -12,10 +12,9 @@ import {
   choosePlace,
   countFeedRequests,
   expectCards,
-  openSection,
   southOfItem,
 } from './support/discover';
-import { button } from './support/giving';
+import { button, openTab } from './support/controls';
 
 test('acceptance check 4: radius and sections', async ({ api, openWindow }) => {
   await api.postItem(await api.createAccount('Marie'), {
@@ -27,9 +26,9 @@ test('acceptance check 4: radius and sections', async ({ api, openWindow }) => {
 
   await expect(page.getByText('Nothing here yet')).toBeVisible();
   await expectCards(page, []);
-  await openSection(page, 'Area');
+  await openTab(page, 'Area');
   await expect(card(page, 'Oak chair')).toContainText(/[45]\.\d\skm/);
-  await openSection(page, 'Recent');
+  await openTab(page, 'Recent');
   await expectCards(page, ['Oak chair']);
 
   await button(page, 'Filters').click();
@@ -37,7 +36,7 @@ test('acceptance check 4: radius and sections', async ({ api, openWindow }) => {
   await button(page, 'Done').click();
   await expect(page.getByText('Nothing here yet')).toBeVisible();
   await expectCards(page, []);
-  await openSection(page, 'Area');
+  await openTab(page, 'Area');
   await expectCards(page, ['Oak chair']);
 });
 
@@ -73,7 +72,7 @@ test('search, categories, sort and place work together', async ({
     position: PARIS,
   });
 
-  await openSection(page, 'Area');
+  await openTab(page, 'Area');
   await page.getByRole('textbox', { name: 'Search items' }).fill(' ETAGERE ');
   await button(page, 'Filters').click();
   await choosePlace(page, 'Lyon');
@@ -146,7 +145,7 @@ test('a radius that cannot be saved still applies, and says so', async ({
   const page = await openWindow(await api.createAccount('Sam'), {
     position: PARIS,
   });
-  await openSection(page, 'Recent');
+  await openTab(page, 'Recent');
   await expectCards(page, ['Oak chair']);
   await page.route('**/me', route => route.fulfill({ status: 503 }));
 
@@ -207,7 +206,7 @@ test('an empty section leads to the smallest section or radius that holds a matc
   );
   await expectCards(page, ['Atlas']);
 
-  await openSection(page, 'Recent');
+  await openTab(page, 'Recent');
   await button(page, 'Widen to 5 km').click();
   await expectCards(page, ['Atlas']);
 
@@ -257,7 +256,7 @@ test('a long list pages, and keeps its place while an item is read', async ({
   const page = await openWindow(await api.createAccount('Sam'), {
     position: PARIS,
   });
-  await openSection(page, 'All');
+  await openTab(page, 'All');
   await card(page, 'Box 1\\.').hover();
   const last = card(page, 'Box 35');
   await expect(async () => {

@@ -12,11 +12,10 @@ import {
   countFeedRequests,
   expectCards,
   expectListedFromDevice,
-  openSection,
   setInFront,
   southOfItem,
 } from './support/discover';
-import { button } from './support/giving';
+import { button, openTab } from './support/controls';
 
 test('labels follow a walk with no request, and the list waits to be refreshed', async ({
   api,
@@ -30,7 +29,7 @@ test('labels follow a walk with no request, and the list waits to be refreshed',
     position: southOfItem(ahead, start),
   });
   const label = (metres: number) => `${(metres / 1000).toFixed(1)} km`;
-  await openSection(page, 'Area');
+  await openTab(page, 'Area');
   await expectCards(page, ['Behind', 'Ahead']);
   const requests = countFeedRequests(page);
   const offer = button(page, 'You’ve moved. Refresh');
@@ -61,7 +60,7 @@ test('after a trip from Paris to Lyon, the list follows and a Paris item reads a
   const page = await openWindow(await api.createAccount('Sam'), {
     position: PARIS,
   });
-  await openSection(page, 'All');
+  await openTab(page, 'All');
   await expectCards(page, ['In Paris', 'In Lyon']);
 
   await setInFront(page, false);
@@ -85,7 +84,7 @@ test('an offline start finds the last list, measured from the new position', asy
   const page = await openWindow(await api.createAccount('Sam'), {
     position: southOfItem(north, 300),
   });
-  await openSection(page, 'Area');
+  await openTab(page, 'Area');
   await expectListedFromDevice(page, 'South');
 
   // A phone has the app installed, so only the server's answers are cut off.
@@ -171,7 +170,7 @@ test('labels are written and spoken in French, and one’s own item says so', as
     position: southOfItem(item, 1_300),
     colorScheme: 'dark',
   });
-  await openSection(page, 'Secteur');
+  await openTab(page, 'Secteur');
 
   await expect(card(page, 'Chaise')).toContainText('1,3 km');
   await expect(card(page, 'Chaise')).toHaveAccessibleName(

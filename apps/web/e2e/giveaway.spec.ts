@@ -1,6 +1,6 @@
 import { expect, northOf, PARIS, photo, test } from './support';
-import { button, field } from './support/giving';
-import { openTab, signUp } from './support/signing-up';
+import { button, field, openTab } from './support/controls';
+import { signUp } from './support/signing-up';
 
 test('two new users complete a giveaway, from sign-in to "given"', async ({
   openWindow,

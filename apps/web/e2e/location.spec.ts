@@ -13,11 +13,10 @@ import {
   card,
   choosePlace,
   expectCards,
-  openSection,
   setInFront,
   southOfItem,
 } from './support/discover';
-import { button } from './support/giving';
+import { button, openTab } from './support/controls';
 
 const GEOLOCATION_ERRORS = { denied: 1, unavailable: 2, timeout: 3 };
 
@@ -183,7 +182,7 @@ test('with no location, All lists the newest first by area, and the other sectio
   await expectCards(page, ['Newer', 'Older']);
   await expect(card(page, 'Older')).toContainText(`Near ${older.areaLabel}`);
 
-  await openSection(page, 'Area');
+  await openTab(page, 'Area');
   await button(page, 'Choose a place').click();
   await choosePlace(page, 'Paris');
   await expectCards(page, ['Older']);
@@ -196,7 +195,7 @@ test('a chosen place is never overridden', async ({ api, openWindow }) => {
   const page = await openWindow(await api.createAccount('Sam'), {
     position: PARIS,
   });
-  await openSection(page, 'Area');
+  await openTab(page, 'Area');
   await button(page, 'From your position').click();
   await choosePlace(page, 'Lyon');
   await expectCards(page, ['In Lyon']);

@@ -16,11 +16,12 @@ import {
   useOwnItems,
   useRefreshItems,
 } from '@item-sharing/shared/hooks';
-import type { ItemState } from '@item-sharing/shared/rules';
+import { isGone, type ItemState } from '@item-sharing/shared/rules';
 import type { ItemSummary } from '@item-sharing/shared/schemas';
 import { PagedList } from '../components/PagedList';
 import { PageTitle, ScreenFrame } from '../components/ScreenFrame';
 import { EmptyShelf, SHELVES, type Shelf } from './Profile/EmptyShelf';
+import { GoneFavourite } from './Profile/GoneFavourite';
 import { Identity } from './Profile/Identity';
 import { RecordCard } from './Profile/RecordCard';
 import { StateFilter } from './Profile/StateFilter';
@@ -45,6 +46,18 @@ export function ProfileScreen(): ReactElement {
       navigation.navigate('ItemDetail', { itemId: item.id }),
     [navigation],
   );
+  const renderRow = ({ item }: { item: ItemSummary }): ReactElement => {
+    const row = (
+      <ItemRow item={item} onPress={open} showState={shelf !== 'collected'} />
+    );
+    return shelf === 'favourites' && isGone(item) ? (
+      <GoneFavourite key={item.id} itemId={item.id}>
+        {row}
+      </GoneFavourite>
+    ) : (
+      row
+    );
+  };
 
   return (
     <ScreenFrame>
@@ -52,13 +65,7 @@ export function ProfileScreen(): ReactElement {
       <PagedList
         query={query}
         onPull={refreshItems}
-        renderItem={({ item }) => (
-          <ItemRow
-            item={item}
-            onPress={open}
-            showState={shelf !== 'collected'}
-          />
-        )}
+        renderItem={renderRow}
         empty={
           <EmptyShelf
             shelf={shelf}

@@ -12,6 +12,7 @@ import { useAccount, usePalette } from '../../contexts';
 import { useOrigin } from '../../contexts/LocationContext';
 import {
   FUZZ_METRES,
+  isGone,
   isRough,
   publicPointOf,
   sectionReachMetres,
@@ -41,7 +42,7 @@ export function DistanceCard({
   const { radiusKm } = useAccount();
   const origin = useOrigin();
 
-  if (item.title === '') return null;
+  if (isGone(item)) return null;
   if (!origin) {
     return (
       <FrostedCard role="group" aria-label={t('distance.title')}>

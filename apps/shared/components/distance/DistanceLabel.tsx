@@ -10,6 +10,7 @@ import { useOriginFact } from '../../contexts/LocationContext';
 import type { Phrase } from '../../locales/distance-wording';
 import {
   distanceMetres,
+  isGone,
   isNearby,
   isRough,
   publicPointOf,
@@ -32,7 +33,7 @@ interface Props {
 export function DistanceLabel({ item, large }: Props): ReactElement | null {
   const { t } = useTranslation();
   const account = useAccount();
-  if (item.title === '') return null;
+  if (isGone(item)) return null;
   if (item.owner.id !== account.id)
     return <LiveDistance item={item} large={large} />;
   const text = t('distance.own');

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, SPACE } from '../../constants';
 import { usePalette } from '../../contexts';
+import { isGone } from '../../rules';
 import type { ItemSummary } from '../../schemas';
 import { DistanceLabel } from '../distance';
 import { StateTag } from '../StateTag';
@@ -21,10 +22,9 @@ export const ItemRow = memo(function ItemRow({
   showState,
 }: Props): ReactElement {
   const colors = usePalette();
-  const isGone = item.title === '';
   return (
     <Tappable
-      disabled={isGone}
+      disabled={isGone(item)}
       onPress={() => onPress(item)}
       style={[styles.row, { borderColor: colors.divider }]}
     >
@@ -33,7 +33,7 @@ export const ItemRow = memo(function ItemRow({
         <ItemCaption item={item} />
         <View style={styles.tags}>
           <DistanceLabel item={item} />
-          {showState && !isGone && <StateTag state={item.state} />}
+          {showState && !isGone(item) && <StateTag state={item.state} />}
         </View>
       </View>
     </Tappable>

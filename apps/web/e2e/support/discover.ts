@@ -7,9 +7,6 @@ export const card = (page: Page, title: string) =>
     .getByTestId('feed')
     .getByRole('button', { name: new RegExp(`^${title}`) });
 
-export const openSection = (page: Page, name: string) =>
-  page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
-
 /** A position at an exact distance from an item's public point, which the server drew at random. */
 export const southOfItem = (item: Item, metres: number) =>
   northOf({ lat: item.publicLat, lng: item.publicLng }, -metres);

@@ -1,8 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, field } from './giving';
-
-export const openTab = (page: Page, name: string) =>
-  page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
+import { button, field } from './controls';
 
 export async function signIn(page: Page, email: string, password: string) {
   await field(page, 'Email').fill(email);

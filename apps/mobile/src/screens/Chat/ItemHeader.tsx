@@ -13,6 +13,7 @@ import {
 import { DistanceLabel } from '@item-sharing/shared/components/distance';
 import { CORNER, SPACE } from '@item-sharing/shared/constants';
 import { usePalette } from '@item-sharing/shared/contexts';
+import { isGone } from '@item-sharing/shared/rules';
 import type { Conversation } from '@item-sharing/shared/schemas';
 import { NextStep } from './NextStep';
 import { useIsKeyboardOpen } from './useIsKeyboardOpen';
@@ -29,29 +30,30 @@ export function ItemHeader({
   // With a keyboard open, a small phone has no room left for the thread.
   const isKeyboardOpen = useIsKeyboardOpen();
   const { item } = conversation;
-  const isGone = item.title === '';
 
   const openItem = (): void =>
     navigation.navigate('ItemDetail', { itemId: item.id }, { pop: true });
 
   return (
     <View style={[styles.header, { borderColor: colors.divider }]}>
-      <Tappable disabled={isGone} onPress={openItem} style={styles.item}>
+      <Tappable disabled={isGone(item)} onPress={openItem} style={styles.item}>
         <Thumbnail item={item} style={styles.thumbnail} />
         <View style={styles.texts}>
           <Words strong numberOfLines={1}>
-            {isGone ? t('common.noLongerAvailable') : item.title}
+            {isGone(item) ? t('common.noLongerAvailable') : item.title}
           </Words>
-          {!isGone && (
+          {!isGone(item) && (
             <View style={styles.facts}>
               <StateTag state={item.state} />
               <DistanceLabel item={item} />
             </View>
           )}
         </View>
-        {!isGone && <Icon icon={faChevronRight} size={14} tone="inputBorder" />}
+        {!isGone(item) && (
+          <Icon icon={faChevronRight} size={14} tone="inputBorder" />
+        )}
       </Tappable>
-      {!isGone && !isKeyboardOpen && (
+      {!isGone(item) && !isKeyboardOpen && (
         <NextStep conversation={conversation} onOpenItem={openItem} />
       )}
     </View>

@@ -6,6 +6,7 @@ import { GiverBadge } from '@item-sharing/shared/components/badges';
 import { CORNER, SPACE } from '@item-sharing/shared/constants';
 import { usePalette } from '@item-sharing/shared/contexts';
 import { useWording } from '@item-sharing/shared/hooks';
+import { isGone } from '@item-sharing/shared/rules';
 import type { Conversation } from '@item-sharing/shared/schemas';
 import { useChatTimes } from '../../components/chat/useChatTimes';
 import { useLastMessageText } from '../../components/chat/useLastMessageText';
@@ -26,7 +27,7 @@ export function ConversationRow({ conversation, onOpen }: Props): ReactElement {
 
   const name = nameOf(otherUser);
   const title = item.title || t('common.noLongerAvailable');
-  const showsState = item.title !== '' && item.state !== 'available';
+  const showsState = !isGone(item) && item.state !== 'available';
   const time = lastMessage && times.brief(lastMessage.sentAt);
   const spoken = [
     name,

@@ -16,7 +16,7 @@ import { useAskFor } from '@item-sharing/shared/hooks';
 import { OPEN_STATES } from '@item-sharing/shared/rules';
 import type { Item } from '@item-sharing/shared/schemas';
 import { HandoverLine } from '../../components/handover/HandoverLine';
-import { useFavourite } from './useFavourite';
+import { useFavourite } from '../../components/favourites/useFavourite';
 
 export function SeekerBar({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from './support';
 import { card, setInFront } from './support/discover';
 import { celebration, figure, giveMany, giverAndSeeker } from './support/gifts';
-import { button } from './support/giving';
+import { button, openTab } from './support/controls';
 import { openTab } from './support/signing-up';
 
 const CLAIM = '**/me/celebration';

@@ -6,7 +6,7 @@ import type { Item } from '@item-sharing/shared/schemas';
 import { setFavourite } from '@item-sharing/shared/services';
 
 /** The heart answers a tap at once, and goes back if the server does not follow. */
-export function useFavourite(item: Item): {
+export function useFavourite(item: Pick<Item, 'id' | 'isFavourite'>): {
   isFavourite: boolean;
   toggle: () => void;
 } {

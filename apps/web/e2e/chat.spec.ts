@@ -9,7 +9,7 @@ import {
   test,
   type Api,
 } from './support';
-import { button, field, say } from './support/giving';
+import { button, field, say } from './support/controls';
 
 const thread = (page: Page) => page.getByRole('log', { name: 'Messages' });
 

@@ -6,6 +6,9 @@ export const button = (page: Page, name: string | RegExp) =>
 export const field = (page: Page, name: string) =>
   page.getByRole('textbox', { name, exact: true });
 
+export const openTab = (page: Page, name: string) =>
+  page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
+
 export const storedText = (page: Page) =>
   page.evaluate(() => JSON.stringify({ ...localStorage }));
 

@@ -5,7 +5,8 @@ import {
   giverAndSeeker,
   openDatabase,
 } from './support/gifts';
-import { button } from './support/giving';
+import { southOfItem } from './support/discover';
+import { button, openTab } from './support/controls';
 
 test('a new account has 0 items and no badge, and is led to Post', async ({
   api,
@@ -58,6 +59,32 @@ test('Profile lists own items by state, and favourites; only a gift counts', asy
   await expect(rows).toHaveText([/^Item to covet/]);
   await rows.click();
   await expect(page).toHaveURL(new RegExp(liked.id));
+});
+
+test('a favourite shows its distance, and can be removed once it is no longer available', async ({
+  api,
+  openWindow,
+}) => {
+  const { giver, seeker } = await giverAndSeeker(api);
+  const kept = await api.postItem(giver, { title: 'Oak chair' });
+  const gone = await api.postItem(giver, { title: 'Floor lamp' });
+  for (const { id } of [kept, gone])
+    await api.call(seeker, 'PUT', `/favourites/${id}`);
+  await api.call(giver, 'POST', `/items/${gone.id}/withdraw`);
+  const page = await openWindow(seeker, {
+    path: 'profile',
+    position: southOfItem(kept, 1300),
+  });
+
+  await openTab(page, 'Favourites');
+  await expect(button(page, /^Oak chair/)).toContainText('1.3 km');
+  await expect(page.getByText('No longer available')).toBeVisible();
+  await button(page, 'Remove from favourites').click();
+
+  await expect(page.getByText('No longer available')).not.toBeInViewport();
+  expect(await api.call(seeker, 'GET', '/favourites')).toMatchObject([
+    { id: kept.id },
+  ]);
 });
 
 test('a seeker sees the badge wherever the giver appears, but not which gifts earned it', async ({

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { expect, expectAccessible, test } from './support';
 import { figure, giverAndSeeker, recordPastGifts } from './support/gifts';
-import { button } from './support/giving';
+import { button } from './support/controls';
 
 const past = (
   count: number,

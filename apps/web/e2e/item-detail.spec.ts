@@ -1,5 +1,5 @@
 import { expect, expectAccessible, northOf, PARIS, test } from './support';
-import { button, say, storedText } from './support/giving';
+import { button, say, storedText } from './support/controls';
 
 const INSTRUCTIONS = '12 rue des Lilas, door code 4471B';
 

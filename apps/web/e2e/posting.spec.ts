@@ -13,7 +13,7 @@ import {
   type Api,
   type Neighbour,
 } from './support';
-import { addPhotos, button, field, storedText } from './support/giving';
+import { addPhotos, button, field, storedText } from './support/controls';
 
 const jpeg = (buffer: Buffer) => ({
   name: 'picture.jpg',
