@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../constants';
 import { usePalette } from '../contexts';
-import { useIsOnline } from '../hooks';
-import { isWorthRetrying } from '../services';
+import { useIsCutOff } from '../hooks';
 import { Icon } from './Icon';
 import { Words } from './Words';
 
-/** Shows while the device is offline, or while `error` says that the server gave no fresh data. */
+/** `error` is that of the screen's query. */
 export function OfflineBanner({
   error,
 }: {
@@ -17,8 +16,8 @@ export function OfflineBanner({
 }): ReactElement | null {
   const { t } = useTranslation();
   const colors = usePalette();
-  const isOnline = useIsOnline();
-  if (isOnline && !(error && isWorthRetrying(error))) return null;
+  const isCutOff = useIsCutOff(error);
+  if (!isCutOff) return null;
   return (
     <View
       role="status"

@@ -1,10 +1,8 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import {
-  createContext,
   useCallback,
   useEffect,
-  useMemo,
   useRef,
   useState,
   type ReactElement,
@@ -15,18 +13,10 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { NotifierRoot } from 'react-native-notifier';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, SIZE, SPACE } from '../constants';
-import { usePalette, useRequired } from '../contexts';
-import { useWording } from '../hooks';
-import { isWorthRetrying } from '../services';
+import { usePalette } from '../contexts';
 import { Icon } from './Icon';
+import { ToastContext, type ToastContent } from './useToasts';
 import { Words } from './Words';
-
-interface ToastContent {
-  message: string;
-  detail?: string;
-  isFailure?: boolean;
-  onRetry?: () => void;
-}
 
 /** The notifier makes the whole card one button, so "Try again" is only its label. */
 function ToastCard({
@@ -93,10 +83,6 @@ function ShownToast({
   return <NotifierRoot ref={notifier} omitGlobalMethodsHookup />;
 }
 
-const ToastContext = createContext<((content: ToastContent) => void) | null>(
-  null,
-);
-
 /** Mounts the notifier only while it shows: at rest it is an unnamed button, off the screen. */
 export function ToastProvider({
   children,
@@ -114,31 +100,6 @@ export function ToastProvider({
       {children}
       {content && <ShownToast content={content} onHidden={forget} />}
     </ToastContext>
-  );
-}
-
-interface Toasts {
-  success: (message: string, detail?: string) => void;
-  problem: (message: string) => void;
-  /** Says why a call failed, and offers `retry` when trying again could help. */
-  failure: (error: unknown, retry?: () => void) => void;
-}
-
-export function useToasts(): Toasts {
-  const show = useRequired(ToastContext);
-  const wording = useWording();
-  return useMemo(
-    () => ({
-      success: (message, detail) => show({ message, detail }),
-      problem: message => show({ message, isFailure: true }),
-      failure: (error, retry) =>
-        show({
-          message: wording.failure(error),
-          isFailure: true,
-          onRetry: isWorthRetrying(error) ? retry : undefined,
-        }),
-    }),
-    [show, wording],
   );
 }
 

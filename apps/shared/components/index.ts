@@ -17,4 +17,5 @@ export * from './Tappable';
 export * from './TextField';
 export * from './Thumbnail';
 export * from './Toast';
+export { useToasts } from './useToasts';
 export * from './Words';

@@ -2,7 +2,7 @@ export * from './useAccountQuery';
 export * from './useConversations';
 export * from './useDebounced';
 export * from './useImpact';
-export * from './useIsOnline';
+export * from './useIsCutOff';
 export * from './useItem';
 export * from './useItemChange';
 export * from './useItemLists';

@@ -1,18 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  ActionButton,
-  Avatar,
-  useToasts,
-} from '@item-sharing/shared/components';
+import { ActionButton, Avatar } from '@item-sharing/shared/components';
 import { SPACE } from '@item-sharing/shared/constants';
-import { useAccount, useSession } from '@item-sharing/shared/contexts';
-import { useSaveAccount } from '@item-sharing/shared/hooks';
-import { uploadPhoto, type PickedPhoto } from '@item-sharing/shared/services';
-import { usePhotoPicker } from '../../components/photos/usePhotoPicker';
+import { useAccount } from '@item-sharing/shared/contexts';
+import { useAvatarChange } from './useAvatarChange';
 
-/** Saves the picture as soon as it is picked. */
 export function AvatarField({
   displayName,
 }: {
@@ -20,26 +13,7 @@ export function AvatarField({
 }): ReactElement {
   const { t } = useTranslation();
   const { avatarUrl } = useAccount();
-  const session = useSession();
-  const saveAccount = useSaveAccount();
-  const pickPhotos = usePhotoPicker();
-  const toasts = useToasts();
-  const [isBusy, setIsBusy] = useState(false);
-
-  const save = async (photo: PickedPhoto): Promise<void> => {
-    setIsBusy(true);
-    try {
-      const { key } = await uploadPhoto(session, photo);
-      await saveAccount.mutateAsync({ avatarKey: key });
-    } catch (error) {
-      toasts.failure(error, () => void save(photo));
-    }
-    setIsBusy(false);
-  };
-  const pick = async (): Promise<void> => {
-    const [photo] = await pickPhotos('gallery', 1);
-    if (photo) await save(photo);
-  };
+  const { change, isBusy } = useAvatarChange();
 
   return (
     <View style={styles.field}>
@@ -50,7 +24,7 @@ export function AvatarField({
           avatarUrl ? 'account.setup.changePhoto' : 'account.setup.addPhoto',
         )}
         busy={isBusy}
-        onPress={() => void pick()}
+        onPress={change}
         style={styles.button}
       />
     </View>

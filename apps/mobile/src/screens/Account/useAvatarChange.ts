@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { useToasts } from '@item-sharing/shared/components';
+import { useSession } from '@item-sharing/shared/contexts';
+import { useSaveAccount } from '@item-sharing/shared/hooks';
+import { uploadPhoto, type PickedPhoto } from '@item-sharing/shared/services';
+import { usePhotoPicker } from '../../components/photos/usePhotoPicker';
+
+/** Saves the picture as soon as it is picked. */
+export function useAvatarChange(): { change: () => void; isBusy: boolean } {
+  const session = useSession();
+  const saveAccount = useSaveAccount();
+  const pickPhotos = usePhotoPicker();
+  const toasts = useToasts();
+  const [isBusy, setIsBusy] = useState(false);
+
+  const save = async (photo: PickedPhoto): Promise<void> => {
+    setIsBusy(true);
+    try {
+      const { key } = await uploadPhoto(session, photo);
+      await saveAccount.mutateAsync({ avatarKey: key });
+    } catch (error) {
+      toasts.failure(error, () => void save(photo));
+    }
+    setIsBusy(false);
+  };
+  const pick = async (): Promise<void> => {
+    const [photo] = await pickPhotos('gallery', 1);
+    if (photo) await save(photo);
+  };
+
+  return { change: () => void pick(), isBusy };
+}

@@ -1,9 +1,0 @@
-import { onlineManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
-
-const subscribe = (onChange: () => void): (() => void) =>
-  onlineManager.subscribe(onChange);
-
-export function useIsOnline(): boolean {
-  return useSyncExternalStore(subscribe, () => onlineManager.isOnline());
-}
