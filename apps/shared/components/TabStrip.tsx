@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SIZE, SPACE } from '../constants';
+import { SIZE, SPACE, TEXT_SCALE } from '../constants';
 import { usePalette } from '../contexts';
 import { Tappable } from './Tappable';
 import { Words } from './Words';
@@ -32,11 +32,21 @@ export function TabStrip<Value extends string>({
             onPress={() => onChange(tab.value)}
             style={styles.tab}
           >
-            <Words tone={active ? 'primary' : 'muted'} strong centred>
+            <Words
+              maxFontSizeMultiplier={TEXT_SCALE.inTabs}
+              tone={active ? 'primary' : 'muted'}
+              strong
+              centred
+            >
               {tab.label}
             </Words>
             {tab.caption && (
-              <Words size="fine" tone={active ? 'primary' : 'muted'} centred>
+              <Words
+                maxFontSizeMultiplier={TEXT_SCALE.inTabs}
+                size="fine"
+                tone={active ? 'primary' : 'muted'}
+                centred
+              >
                 {tab.caption}
               </Words>
             )}

@@ -7,7 +7,7 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { CORNER, SIZE, SPACE, TEXT_STYLES } from '../constants';
+import { CORNER, SIZE, SPACE, TEXT_SCALE, TEXT_STYLES } from '../constants';
 import { useAppearance } from '../contexts';
 import { TEXT_LIMITS, textLength, type LimitedText } from '../rules';
 import { FieldNote } from './FieldNote';
@@ -76,6 +76,7 @@ export function TextField({
           accessibilityHint={note}
           placeholderTextColor={colors.muted}
           keyboardAppearance={scheme}
+          maxFontSizeMultiplier={TEXT_SCALE.most}
           {...input}
           onFocus={event => {
             setFocused(true);

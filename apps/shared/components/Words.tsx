@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { TEXT_STYLES, type Palette } from '../constants';
+import { TEXT_SCALE, TEXT_STYLES, type Palette } from '../constants';
+import { useAnnouncement } from '../hooks';
 import { usePalette } from '../contexts';
 
 export type Tone = keyof Palette;
@@ -22,9 +23,13 @@ export function Words({
   ...rest
 }: Props): ReactElement {
   const colors = usePalette();
+  const { role, children } = rest;
+  const isNews = role === 'alert' || role === 'status';
+  useAnnouncement(isNews && typeof children === 'string' ? children : null);
   return (
     <Text
       role={size === 'title' || size === 'section' ? 'heading' : undefined}
+      maxFontSizeMultiplier={TEXT_SCALE.most}
       {...rest}
       style={[
         styles[size],

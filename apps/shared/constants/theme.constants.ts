@@ -68,6 +68,9 @@ export const CORNER = {
 
 export const SIZE = { touch: 44, button: 48, tabBar: 56, column: 640 } as const;
 
+/** How far the system's text size may enlarge text. Past it, fixed headers would fill a small screen. */
+export const TEXT_SCALE = { most: 2, inTabs: 1.3 } as const;
+
 export const TEXT_STYLES = {
   title: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
   section: { fontSize: 18, lineHeight: 24, fontWeight: '600' },

@@ -1,4 +1,5 @@
 export * from './useAccountQuery';
+export * from './useAnnouncement';
 export * from './useConversations';
 export * from './useDebounced';
 export * from './useImpact';

@@ -6,6 +6,7 @@ import { ActionButton } from '@item-sharing/shared/components';
 import { SIZE, SPACE } from '@item-sharing/shared/constants';
 import { usePalette } from '@item-sharing/shared/contexts';
 import { useOriginFact } from '@item-sharing/shared/contexts/LocationContext';
+import { useAnnouncement } from '@item-sharing/shared/hooks';
 import { hasMovedOn } from '@item-sharing/shared/rules';
 import { useClearance } from '../../components/useClearance';
 import type { Feed } from './useFeed';
@@ -19,6 +20,7 @@ export function RefreshOffer({ feed }: { feed: Feed }): ReactElement {
   const hasMoved = useOriginFact(
     origin => listedFrom !== undefined && hasMovedOn(listedFrom, origin),
   );
+  useAnnouncement(hasMoved ? t('discover.moved') : null);
   return (
     <View
       aria-live="polite"

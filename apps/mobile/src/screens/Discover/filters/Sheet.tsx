@@ -5,7 +5,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -60,6 +60,11 @@ export function Sheet({
   const { t } = useTranslation();
   const colors = usePalette();
   const insets = useSafeAreaInsets();
+  // Phones ignore automatic margins on the sheet's absolute container.
+  const sideMargin = Math.max(
+    0,
+    (useWindowDimensions().width - SIZE.column) / 2,
+  );
   return (
     <Modal
       transparent
@@ -85,7 +90,7 @@ export function Sheet({
           backdropComponent={Backdrop}
           backgroundComponent={null}
           handleComponent={Grip}
-          containerStyle={styles.column}
+          containerStyle={{ marginHorizontal: sideMargin }}
           style={[styles.sheet, { backgroundColor: colors.raised }]}
         >
           <View style={[styles.heading, { borderColor: colors.divider }]}>
@@ -117,7 +122,6 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   window: { flex: 1 },
-  column: { maxWidth: SIZE.column, marginHorizontal: 'auto' },
   sheet: {
     borderTopLeftRadius: CORNER.frosted,
     borderTopRightRadius: CORNER.frosted,
