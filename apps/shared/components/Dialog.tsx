@@ -117,12 +117,12 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.dialog,
     overflow: 'hidden',
   },
-  content: { gap: SPACE.gap, padding: 20 },
+  content: { gap: SPACE.gap, padding: 20, paddingBottom: SPACE.tight },
   buttons: {
     flexDirection: 'row',
     gap: SPACE.gap,
-    paddingHorizontal: 20,
-    paddingBottom: 20,
+    padding: 20,
+    paddingTop: SPACE.gap,
   },
   button: { flex: 1 },
 });

@@ -18,6 +18,9 @@ import { Icon } from './Icon';
 import { ToastContext, type ToastContent } from './useToasts';
 import { Words } from './Words';
 
+/** Leaves the Back button within reach. */
+const BELOW_HEADER = 68;
+
 /** The notifier makes the whole card one button, so "Try again" is only its label. */
 function ToastCard({
   message,
@@ -27,14 +30,13 @@ function ToastCard({
 }: ToastContent): ReactElement {
   const { t } = useTranslation();
   const colors = usePalette();
-  const insets = useSafeAreaInsets();
   const surface = {
     backgroundColor: colors.raised,
     borderColor: colors.divider,
     boxShadow: `0 6px 24px ${colors.shadow}`,
   };
   return (
-    <View style={[styles.lane, { paddingTop: insets.top + SPACE.tight }]}>
+    <View style={styles.lane}>
       <View style={[styles.toast, surface]}>
         <Icon
           icon={isFailure ? faCircleExclamation : faCircleCheck}
@@ -67,6 +69,7 @@ function ShownToast({
   onHidden: (content: ToastContent) => void;
 }): ReactElement {
   const notifier = useRef<NotifierRoot>(null);
+  const insets = useSafeAreaInsets();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(
       [content.message, content.detail].join(' '),
@@ -80,7 +83,13 @@ function ShownToast({
       onHidden: () => onHidden(content),
     });
   }, [content, onHidden]);
-  return <NotifierRoot ref={notifier} omitGlobalMethodsHookup />;
+  return (
+    <NotifierRoot
+      ref={notifier}
+      omitGlobalMethodsHookup
+      containerStyle={{ top: insets.top + BELOW_HEADER }}
+    />
+  );
 }
 
 /** Mounts the notifier only while it shows: at rest it is an unnamed button, off the screen. */

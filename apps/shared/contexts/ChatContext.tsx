@@ -20,7 +20,7 @@ import {
 import { useRequired } from './required-context';
 import { useLiveSocket, useSession } from './SessionContext';
 
-const KEPT_LIVE = [
+const KEPT_LIVE: unknown[] = [
   QUERY_ROOT.messages,
   QUERY_ROOT.conversations,
   QUERY_ROOT.item,
@@ -56,11 +56,12 @@ export function ChatProvider({
     // A count that rises comes with its message, which has already asked for the list.
     if (unread === 0) void fetchAfresh(cache, [QUERY_ROOT.conversations]);
   });
-  // Events are not replayed, so fetch what was missed while the socket was down.
+  // Events are not replayed, so fetch what was missed, or failed, while the socket was down.
   useServerEvent('connect', () => {
-    for (const root of KEPT_LIVE) {
-      void cache.invalidateQueries({ queryKey: [root] });
-    }
+    void cache.invalidateQueries({
+      predicate: ({ queryKey: [root], state }) =>
+        state.status === 'error' || KEPT_LIVE.includes(root),
+    });
   });
   // Connects last, so that no screen misses the first events.
   useEffect(() => keepConnected(socket, session), [socket, session]);

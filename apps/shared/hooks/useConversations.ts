@@ -18,6 +18,7 @@ import {
   threadKey,
 } from '../services';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import { useRefreshItems } from './useRefreshItems';
 
 const listKey = (itemId = 'all'): QueryKey => [
   QUERY_ROOT.conversations,
@@ -68,11 +69,14 @@ export function useAskFor(
 ): UseMutationResult<Conversation, Error, void> {
   const session = useSession();
   const cache = useQueryClient();
+  const refreshItems = useRefreshItems();
   return useMutation({
     mutationFn: () => askForItem(session, itemId),
     onSuccess: conversation => {
       cache.setQueryData(conversationKey(conversation.id), conversation);
       void cache.invalidateQueries({ queryKey: listKey() });
     },
+    // A refusal means that the item has gone since it was fetched.
+    onError: () => void refreshItems(),
   });
 }

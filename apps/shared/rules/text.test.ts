@@ -6,6 +6,7 @@ import { textLength, textProblem } from './text';
 test.each([
   ['', 0],
   [' \n\u00a0', 0],
+  ['\u200b\u200b\u200b', 0],
   [' a b ', 3],
   ['🎁', 1],
   ['e\u0301', 2],
@@ -17,7 +18,7 @@ test.each([
 test('length counts code points, whatever space surrounds them', () => {
   const visible = fc
     .string({ unit: 'binary', minLength: 1, maxLength: 1 })
-    .filter(point => point.trim() !== '');
+    .filter(point => /[^\s\p{C}]/u.test(point));
   const space = fc.string({ unit: fc.constantFrom(' ', '\t', '\n', '\u3000') });
   fc.assert(
     fc.property(space, fc.array(visible), space, (before, points, after) => {

@@ -1,8 +1,10 @@
 import { TEXT_LIMITS, type LimitedText } from './limits';
 
-/** Unicode code points after trimming, so that an emoji counts as one. */
+const VISIBLE = /[^\s\p{Cc}\p{Cf}]/u;
+
+/** Unicode code points after trimming, so that an emoji counts as one. A text that shows nothing is empty. */
 export function textLength(text: string): number {
-  return Array.from(text.trim()).length;
+  return VISIBLE.test(text) ? Array.from(text.trim()).length : 0;
 }
 
 export type TextProblem = 'text_too_short' | 'text_too_long';

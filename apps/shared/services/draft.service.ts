@@ -1,4 +1,3 @@
-import { v4 as uuid } from 'uuid';
 import { areSameFields, type ItemFields } from './item-form.service';
 import { readJson, writeJson, type KeyValueStore } from './storage.service';
 
@@ -8,8 +7,8 @@ const DRAFT_KEY = 'draft';
 export const DRAFT_PHOTO_PREFIX = 'draft-photo:';
 
 export interface Draft extends ItemFields {
-  /** Lets the server recognise a retry. */
-  clientId: string;
+  /** Lets the server recognise a retry. Null until the first try, so that two browser tabs do not share one. */
+  clientId: string | null;
   /** Null until the user chooses a spot or tries to publish from the suggested one. */
   spot: { lat: number; lng: number; label: string | null } | null;
 }
@@ -20,7 +19,7 @@ type StoredDraft = Omit<Draft, 'photos'> & {
 
 export function blankDraft(): Draft {
   return {
-    clientId: uuid(),
+    clientId: null,
     photos: [],
     title: '',
     description: '',
@@ -64,7 +63,6 @@ export class DraftShelf {
 
   private async write(draft: Draft): Promise<void> {
     const { photos } = draft;
-    // A stored blank would hand one `clientId` to every browser tab.
     if (!isBlank(draft))
       await writeJson(this.store, DRAFT_KEY, {
         ...draft,

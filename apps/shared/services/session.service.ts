@@ -11,6 +11,7 @@ import {
 import { callServer, type CallOptions, type Method } from './transport.service';
 
 const SESSION_KEY = 'session';
+const RECOVERY_CODE_KEY = 'recovery-code';
 
 interface SavedSession extends TokenPair {
   accountId: string;
@@ -46,13 +47,26 @@ export class Session {
 
   static async begin(
     host: SessionHost,
-    { accessToken, refreshToken, user }: SignedIn,
+    { accessToken, refreshToken, user, recoveryCode }: SignedIn,
   ): Promise<Session> {
     const saved = { accessToken, refreshToken, accountId: user.id };
     // An expired session leaves its draft and unsent messages behind, for the same account only.
     await wipeAccounts(host.device, user.id);
+    const session = new Session(host, saved);
+    if (recoveryCode)
+      await session.store.setItem(RECOVERY_CODE_KEY, recoveryCode);
+    else await session.forgetRecoveryCode();
     await writeJson(host.device, SESSION_KEY, saved);
-    return new Session(host, saved);
+    return session;
+  }
+
+  /** The server sends the code once, so the device holds it until the user has saved it. */
+  unsavedRecoveryCode(): Promise<string | null> {
+    return this.store.getItem(RECOVERY_CODE_KEY);
+  }
+
+  forgetRecoveryCode(): Promise<void> {
+    return this.store.removeItem(RECOVERY_CODE_KEY);
   }
 
   get accessToken(): string {

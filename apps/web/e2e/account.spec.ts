@@ -1,5 +1,5 @@
 import { expect, expectAccessible, PARIS, photo, test } from './support';
-import { button, field, openTab } from './support/controls';
+import { button, field, openTab, storedText } from './support/controls';
 import { createAccount, signIn, signUp } from './support/signing-up';
 
 test('acceptance check 1: empty start', async ({ openWindow }) => {
@@ -155,4 +155,39 @@ test('theme and language follow the account, and sign-out leaves nothing of it b
   expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([
     'appearance',
   ]);
+  await expect(page).toHaveURL(/\/app\/$/);
+});
+
+test('the recovery code outlasts a reload, and leaves the device once it is saved', async ({
+  openWindow,
+}) => {
+  const page = await openWindow(null);
+  await signIn(page, 'marie@example.org', 'a long enough password');
+  await button(page, 'Create account').click();
+  const code = await page.getByTestId('recovery-code').innerText();
+
+  await page.reload();
+  await expect(page.getByTestId('recovery-code')).toHaveText(code);
+  await button(page, 'I’ve saved it').click();
+
+  await expect.poll(() => storedText(page)).not.toContain(code);
+});
+
+test('Settings asks before dropping a changed name', async ({
+  api,
+  openWindow,
+}) => {
+  const page = await openWindow(
+    await api.createAccount('Marie', { home: PARIS }),
+    { path: 'settings' },
+  );
+  await field(page, 'Display name').fill('Marie-Anne ');
+
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  await button(page, 'Back').click();
+
+  await expect(page).toHaveURL(/discover$/);
 });

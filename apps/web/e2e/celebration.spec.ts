@@ -3,7 +3,6 @@ import { expect, expectAccessible, test } from './support';
 import { card, setInFront } from './support/discover';
 import { celebration, figure, giveMany, giverAndSeeker } from './support/gifts';
 import { button, openTab } from './support/controls';
-import { openTab } from './support/signing-up';
 
 const CLAIM = '**/me/celebration';
 

@@ -26,7 +26,7 @@ async function twoInAChat(api: Api) {
   return { giver, seeker, item, id, path: `chats/${id}`, texts };
 }
 
-test('check 6, chat: the seeker asks for it and sends "Hi", and the giver sees it in real time', async ({
+test('acceptance check 6, chat: the seeker asks for it and sends "Hi", and the giver sees it in real time', async ({
   api,
   openWindow,
 }) => {
@@ -60,7 +60,7 @@ test('check 6, chat: the seeker asks for it and sends "Hi", and the giver sees i
   await expect(marie.getByLabel(/unread/)).toHaveCount(0);
 });
 
-test('check 11, offline: a message is pending, then delivered once, and missed ones arrive', async ({
+test('acceptance check 11, offline: a message is pending, then delivered once, and missed ones arrive', async ({
   api,
   openWindow,
 }) => {

@@ -291,3 +291,31 @@ test('a failed list offers a retry', async ({ api, openWindow }) => {
   await button(page, 'Try again').click();
   await expectCards(page, ['Oak chair']);
 });
+
+test('grid cards share one height, so that reordering never overlaps them', async ({
+  api,
+  openWindow,
+}) => {
+  const giver = await api.createAccount('Marie');
+  for (const title of [
+    'A very long title that takes up more than two lines',
+    'Lamp',
+    'Desk',
+    'Rug',
+  ]) {
+    await api.postItem(giver, { title, category: 'electronics' });
+  }
+  const page = await openWindow(
+    await api.createAccount('Sam', { language: 'fr' }),
+    { position: PARIS, viewport: { width: 320, height: 800 } },
+  );
+  const cards = page
+    .getByTestId('feed')
+    .getByRole('button', { name: /Électronique/ });
+
+  await expect(cards).toHaveCount(4);
+  const heights = await cards.evaluateAll(shown =>
+    shown.map(({ clientHeight }) => clientHeight),
+  );
+  expect(new Set(heights).size).toBe(1);
+});

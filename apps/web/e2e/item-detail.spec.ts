@@ -5,7 +5,7 @@ const INSTRUCTIONS = '12 rue des Lilas, door code 4471B';
 
 const itemCalls = (url: URL) => url.pathname.startsWith('/items/');
 
-test('check 3, area only: neither the page nor any answer holds the exact point or the street', async ({
+test('acceptance check 3, area only: neither the page nor any answer holds the exact point or the street', async ({
   api,
   openWindow,
 }) => {
@@ -38,7 +38,7 @@ test('check 3, area only: neither the page nor any answer holds the exact point 
   await expect(page.getByText('Lilas')).toHaveCount(0);
 });
 
-test('check 8, private instructions: hidden from a third user, shown to the reserved one, never cached', async ({
+test('acceptance check 8, private instructions: hidden from a third user, shown to the reserved one, never cached', async ({
   api,
   openWindow,
 }) => {
@@ -174,4 +174,25 @@ test('the owner chooses a recipient, cancels the reservation, then withdraws', a
     .click();
   await expect(page.getByText('Withdrawn')).toBeVisible();
   await expect(button(page, /Edit|Withdraw|Choose recipient/)).toHaveCount(0);
+});
+
+test('asking for an item that has just been withdrawn shows that it is gone', async ({
+  api,
+  openWindow,
+}) => {
+  const giver = await api.createAccount('Marie');
+  const item = await api.postItem(giver);
+  const page = await openWindow(await api.createAccount('Tom'), {
+    path: `items/${item.id}`,
+  });
+  await expect(button(page, 'Ask for it')).toBeEnabled();
+  await page.waitForLoadState('networkidle');
+  await api.call(giver, 'POST', `/items/${item.id}/withdraw`);
+
+  await button(page, 'Ask for it').click();
+
+  await expect(button(page, 'See other items')).toBeVisible();
+  // The toast is still up, and must not be in the way.
+  await button(page, 'Back').click({ timeout: 2_000 });
+  await expect(page).toHaveURL(/discover$/);
 });

@@ -67,7 +67,7 @@ const storedPhotoCount = (page: Page) =>
       }),
   );
 
-test('check 2, posting: the item is available in My items, and Nearby for someone 1 km away', async ({
+test('acceptance check 2, posting: the item is available in My items, and Nearby for someone 1 km away', async ({
   api,
   openWindow,
 }) => {
@@ -340,4 +340,47 @@ test('editing waits for the server rather than start from a cached copy without 
   await page.unroute(itemCall);
   await page.reload();
   await expect(field(page, 'Pickup instructions')).toHaveValue('Ring twice');
+});
+
+test('two tabs that opened the same draft publish two items', async ({
+  api,
+  openWindow,
+}) => {
+  const giver = await api.createAccount('Marie', { home: PARIS });
+  const first = await openWindow(giver, { path: 'post' });
+  await fillDraft(first, 'First thing');
+  await expect.poll(() => storedText(first)).toContain('furniture');
+  const second = await first.context().newPage();
+  await second.goto('/app/post');
+  await expect(photoTiles(second)).toHaveCount(2);
+
+  await publish(first, 'First thing');
+  await field(second, 'Title').fill('Second thing');
+  await publish(second, 'Second thing');
+
+  expect(await ownItems(api, giver)).toMatchObject([
+    { title: 'Second thing' },
+    { title: 'First thing' },
+  ]);
+});
+
+test('posting from a town’s centre warns that the distances may mislead', async ({
+  api,
+  openWindow,
+}) => {
+  const giver = await api.createAccount('Marie', {
+    home: PARIS,
+    homeLabel: 'Paris',
+  });
+  const warning = 'may be far from the item';
+
+  await expect(
+    (await openWindow(giver, { path: 'post' })).getByText(warning),
+  ).toBeVisible();
+
+  const located = await openWindow(giver, { path: 'post', position: PARIS });
+  await expect(
+    located.getByText('Your position', { exact: true }),
+  ).toBeVisible();
+  await expect(located.getByText(warning)).toBeHidden();
 });

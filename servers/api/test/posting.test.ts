@@ -53,6 +53,7 @@ describe('posting', () => {
 
   test.each([
     ['🎁'.repeat(60), '🎁'.repeat(60)],
+    ['Oak\r\nchair', 'Oak chair'],
     [`  ${'é'.repeat(60)}\n`, 'é'.repeat(60)],
     ['La\0mp \ud83c', 'Lamp \ufffd'],
     [`<b>100%</b>'); --`, `<b>100%</b>'); --`],

@@ -1,9 +1,10 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ToastProvider } from '@item-sharing/shared/components';
 import { SIZE } from '@item-sharing/shared/constants';
 import { useAppearance } from '@item-sharing/shared/contexts';
 import { tellSystem } from '../platform/system-appearance';
+import { useIsWide } from './useIsWide';
 
 /** The app's ground. On a tablet or in a wide window, the screens keep to a column. */
 export function CentredColumn({
@@ -12,7 +13,7 @@ export function CentredColumn({
   children: ReactNode;
 }): ReactElement {
   const { colors, scheme, language, theme } = useAppearance();
-  const isWide = useWindowDimensions().width > SIZE.column;
+  const isWide = useIsWide();
 
   useEffect(
     () => tellSystem({ language, theme }, scheme),

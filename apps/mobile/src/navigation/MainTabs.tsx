@@ -8,7 +8,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Frost,
@@ -46,6 +46,7 @@ export function MainTabs(): ReactElement {
   const unread = useUnreadTotal();
   return (
     <Tabs.Navigator
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenOptions={{
         headerShown: false,
         tabBarShowLabel: false,
@@ -54,10 +55,13 @@ export function MainTabs(): ReactElement {
         tabBarBackground: () => <Frost />,
         tabBarStyle: [styles.bar, { height: SIZE.tabBar + insets.bottom }],
         tabBarIconStyle: styles.icon,
-        tabBarBadgeStyle: {
-          backgroundColor: colors.error,
-          color: colors.onPrimary,
-        },
+        tabBarBadgeStyle: [
+          styles.unread,
+          {
+            backgroundColor: colors.error,
+            color: colors.onPrimary,
+          },
+        ],
       }}
     >
       <Tabs.Screen
@@ -94,5 +98,6 @@ export function MainTabs(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', elevation: 0 },
+  unread: { fontSize: 11, lineHeight: 18, fontWeight: '600' },
   icon: { marginVertical: 'auto' },
 });

@@ -1,7 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { SessionProvider } from '@item-sharing/shared/contexts';
-import type { SignedIn } from '@item-sharing/shared/schemas';
+import type { Account, SignedIn } from '@item-sharing/shared/schemas';
 import { Session, type SessionHost } from '@item-sharing/shared/services';
+import { forgetAddress } from '../platform/browser-page';
 import { DEVICE_STORE } from '../platform/device-store';
 import { SERVER_ADDRESS } from '../platform/server-address';
 import { RecoveryCodeScreen } from '../screens/RecoveryCodeScreen';
@@ -11,48 +12,61 @@ import { AccountGate } from './AccountGate';
 type Stage =
   | { name: 'starting' }
   | { name: 'welcome'; sessionExpired: boolean }
-  | { name: 'signed-in'; session: Session; signedIn?: SignedIn };
+  | {
+      name: 'signed-in';
+      session: Session;
+      recoveryCode: string | null;
+      account?: Account;
+    };
+
+async function stageFor(
+  session: Session | null,
+  account?: Account,
+): Promise<Stage> {
+  if (!session) return { name: 'welcome', sessionExpired: false };
+  return {
+    name: 'signed-in',
+    session,
+    account,
+    recoveryCode: await session.unsavedRecoveryCode(),
+  };
+}
 
 export function SignInGate(): ReactElement | null {
   const [stage, setStage] = useState<Stage>({ name: 'starting' });
   const [host] = useState<SessionHost>({
     serverAddress: SERVER_ADDRESS,
     device: DEVICE_STORE,
-    onEnd: reason =>
-      setStage({ name: 'welcome', sessionExpired: reason === 'expired' }),
+    onEnd: reason => {
+      if (reason === 'signed_out') forgetAddress();
+      setStage({ name: 'welcome', sessionExpired: reason === 'expired' });
+    },
   });
 
   useEffect(() => {
-    void Session.resume(host).then(session =>
-      setStage(
-        session
-          ? { name: 'signed-in', session }
-          : { name: 'welcome', sessionExpired: false },
-      ),
-    );
+    void Session.resume(host).then(stageFor).then(setStage);
   }, [host]);
 
   if (stage.name === 'starting') return null;
   if (stage.name === 'welcome') {
     const enter = async (signedIn: SignedIn): Promise<void> =>
-      setStage({
-        name: 'signed-in',
-        session: await Session.begin(host, signedIn),
-        signedIn,
-      });
+      setStage(
+        await stageFor(await Session.begin(host, signedIn), signedIn.user),
+      );
     return (
       <WelcomeScreen sessionExpired={stage.sessionExpired} onSignedIn={enter} />
     );
   }
 
-  const { session, signedIn } = stage;
+  const { session, account, recoveryCode } = stage;
+  const onCodeSaved = (): void => {
+    void session.forgetRecoveryCode();
+    setStage({ ...stage, recoveryCode: null });
+  };
   return (
-    <SessionProvider session={session} freshAccount={signedIn?.user}>
-      {signedIn?.recoveryCode ? (
-        <RecoveryCodeScreen
-          code={signedIn.recoveryCode}
-          onSaved={() => setStage({ name: 'signed-in', session })}
-        />
+    <SessionProvider session={session} freshAccount={account}>
+      {recoveryCode ? (
+        <RecoveryCodeScreen code={recoveryCode} onSaved={onCodeSaved} />
       ) : (
         <AccountGate />
       )}

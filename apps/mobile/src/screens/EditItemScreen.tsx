@@ -1,10 +1,5 @@
 import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -17,10 +12,9 @@ import {
 import { AreaCircle } from '@item-sharing/shared/components/distance';
 import { SPACE } from '@item-sharing/shared/constants';
 import type { ItemFields } from '@item-sharing/shared/services';
-import { DiscardDialog } from '../components/item-form/DiscardDialog';
 import { ItemForm } from '../components/item-form/ItemForm';
+import { LeaveGuard } from '../components/LeaveGuard';
 import type { StackScreen } from '../navigation/routes';
-import { askBeforeUnload } from '../platform/unload-guard';
 import { useEditableItem } from './EditItem/useEditableItem';
 import { useItemEditing } from './EditItem/useItemEditing';
 
@@ -61,17 +55,12 @@ interface Props {
 function EditForm({ itemId, saved, areaLabel, onSaved }: Props): ReactElement {
   const { t } = useTranslation();
   const toasts = useToasts();
-  const navigation = useNavigation();
   const { fields, edit, submission, hasChanges, isSaved } = useItemEditing(
     itemId,
     saved,
   );
-  const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasChanges, ({ data }) => setHeldExit(data.action));
-  useEffect(() => (hasChanges ? askBeforeUnload() : undefined), [hasChanges]);
-
-  // In an effect, so that the guards above have been lifted first.
+  // In an effect, so that the guard has been lifted first.
   const leave = useEffectEvent(() => {
     toasts.success(t('posting.saved'));
     onSaved();
@@ -97,13 +86,7 @@ function EditForm({ itemId, saved, areaLabel, onSaved }: Props): ReactElement {
           </View>
         )}
       />
-      {heldExit && (
-        <DiscardDialog
-          of="Changes"
-          onKeep={() => setHeldExit(null)}
-          onDiscard={() => navigation.dispatch(heldExit)}
-        />
-      )}
+      <LeaveGuard hasChanges={hasChanges} />
     </>
   );
 }

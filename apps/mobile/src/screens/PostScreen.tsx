@@ -58,6 +58,7 @@ function DraftForm({ state }: { state: DraftState }): ReactElement {
           <View style={styles.location}>
             <SpotField
               label={t('posting.location')}
+              vagueHint={t('posting.locationVague')}
               value={spot}
               onChange={chosen => edit(() => ({ spot: chosen }))}
               error={problem}

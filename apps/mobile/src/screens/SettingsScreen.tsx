@@ -18,6 +18,7 @@ export function SettingsScreen(): ReactElement {
       <AppearanceCard />
       <FrostedCard title={t('account.settings.profile')}>
         <ProfileForm
+          guarded
           submitLabel={t('common.save')}
           onSaved={() => toasts.success(t('account.settings.saved'))}
         />

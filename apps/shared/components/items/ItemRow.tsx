@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, SPACE } from '../../constants';
 import { usePalette } from '../../contexts';
@@ -8,7 +9,8 @@ import { DistanceLabel } from '../distance';
 import { StateTag } from '../StateTag';
 import { Tappable } from '../Tappable';
 import { Thumbnail } from '../Thumbnail';
-import { ItemCaption } from './ItemCaption';
+import { Words } from '../Words';
+import { useAgeText } from './useAgeText';
 
 interface Props {
   item: ItemSummary;
@@ -21,7 +23,9 @@ export const ItemRow = memo(function ItemRow({
   onPress,
   showState,
 }: Props): ReactElement {
+  const { t } = useTranslation();
   const colors = usePalette();
+  const ageText = useAgeText();
   return (
     <Tappable
       disabled={isGone(item)}
@@ -30,7 +34,17 @@ export const ItemRow = memo(function ItemRow({
     >
       <Thumbnail item={item} style={styles.photo} />
       <View style={styles.text}>
-        <ItemCaption item={item} />
+        <Words
+          size="row"
+          tone={isGone(item) ? 'muted' : 'text'}
+          strong
+          numberOfLines={2}
+        >
+          {isGone(item) ? t('common.noLongerAvailable') : item.title}
+        </Words>
+        <Words size="small" tone="muted">
+          {`${t(`common.categories.${item.category}`)} · ${ageText(item.createdAt)}`}
+        </Words>
         <View style={styles.tags}>
           <DistanceLabel item={item} />
           {showState && !isGone(item) && <StateTag state={item.state} />}

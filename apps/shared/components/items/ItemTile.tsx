@@ -1,24 +1,33 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { CORNER, SPACE } from '../../constants';
+import { useTranslation } from 'react-i18next';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { CORNER, SPACE, TEXT_SCALE, TEXT_STYLES } from '../../constants';
 import { usePalette } from '../../contexts';
 import type { ItemSummary } from '../../schemas';
 import { DistanceLabel } from '../distance';
 import { Tappable } from '../Tappable';
 import { Thumbnail } from '../Thumbnail';
-import { ItemCaption } from './ItemCaption';
+import { Words } from '../Words';
+import { useAgeText } from './useAgeText';
 
 interface Props {
   item: ItemSummary;
   onPress: (item: ItemSummary) => void;
 }
 
+/** Two lines of title and one of age. Cards of unequal height overlap when FlashList reorders a grid. */
+const TEXT_HEIGHT =
+  2 * TEXT_STYLES.body.lineHeight + TEXT_STYLES.fine.lineHeight;
+
 /** A card of the grid. Its margin is half of the gap between cards. */
 export const ItemTile = memo(function ItemTile({
   item,
   onPress,
 }: Props): ReactElement {
+  const { t } = useTranslation();
   const colors = usePalette();
+  const ageText = useAgeText();
+  const textScale = Math.min(PixelRatio.getFontScale(), TEXT_SCALE.most);
   return (
     <Tappable
       onPress={() => onPress(item)}
@@ -28,9 +37,21 @@ export const ItemTile = memo(function ItemTile({
       ]}
     >
       <Thumbnail item={item} style={styles.photo} />
-      <View style={styles.text}>
-        <ItemCaption item={item} compact />
+      <View style={[styles.text, { minHeight: TEXT_HEIGHT * textScale }]}>
+        <Words strong numberOfLines={2}>
+          {item.title}
+        </Words>
+        <Words size="fine" tone="muted" numberOfLines={1}>
+          {ageText(item.createdAt)}
+        </Words>
       </View>
+      <Words
+        size="fine"
+        numberOfLines={1}
+        style={[styles.category, { backgroundColor: colors.raised }]}
+      >
+        {t(`common.categories.${item.category}`)}
+      </Words>
       <View style={styles.distance}>
         <DistanceLabel item={item} />
       </View>
@@ -47,6 +68,15 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   photo: { aspectRatio: 4 / 3 },
-  text: { flexGrow: 1, paddingHorizontal: 10, paddingTop: SPACE.tight },
+  text: { flexGrow: 1, marginHorizontal: 10, marginTop: SPACE.tight },
+  category: {
+    position: 'absolute',
+    top: 6,
+    left: 6,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: 6,
+    overflow: 'hidden',
+  },
   distance: { padding: 10, paddingTop: 6 },
 });

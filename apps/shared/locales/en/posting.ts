@@ -28,6 +28,8 @@ export const posting = {
   description: 'Description',
   descriptionExample: 'Condition, size, anything missing',
   location: 'Location',
+  locationVague:
+    'Neighbours will see distances to this point, which may be far from the item. Your exact position, or your district, is better.',
   locationMissing: 'Say where the item is.',
   locationFixed: 'The location can’t be changed once an item is posted.',
   availabilityExample: 'Weekdays after 6 pm',
@@ -45,7 +47,7 @@ export const posting = {
   discardDraftTitle: 'Discard this draft?',
   discardDraftDetail: 'Its photos and text will be removed from this device.',
   discardChangesTitle: 'Discard your changes?',
-  discardChangesDetail: 'The item will stay as it was.',
+  discardChangesDetail: 'What you changed hasn’t been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
   notEditable: 'This item can’t be edited.',

@@ -30,6 +30,8 @@ export const posting: typeof english = {
   description: 'Descripción',
   descriptionExample: 'Estado, tamaño, si le falta algo',
   location: 'Ubicación',
+  locationVague:
+    'Tus vecinos verán la distancia hasta este punto, que puede quedar lejos del objeto. Mejor usa tu posición exacta o tu barrio.',
   locationMissing: 'Indica dónde está el objeto.',
   locationFixed: 'La ubicación no se puede cambiar una vez publicado.',
   availabilityExample: 'Entre semana a partir de las 18:00',
@@ -47,7 +49,7 @@ export const posting: typeof english = {
   discardDraftTitle: '¿Descartar este borrador?',
   discardDraftDetail: 'Sus fotos y su texto se borrarán de este dispositivo.',
   discardChangesTitle: '¿Descartar los cambios?',
-  discardChangesDetail: 'El objeto se quedará como estaba.',
+  discardChangesDetail: 'Tus cambios no se han guardado.',
   discard: 'Descartar',
   keepEditing: 'Conservar',
   notEditable: 'Este objeto no se puede editar.',

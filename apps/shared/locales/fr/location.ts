@@ -25,7 +25,7 @@ export const location: typeof english = {
   status: {
     locating: 'Lieu enregistré · localisation…',
     denied: 'Lieu enregistré · non localisé',
-    blocked: 'Lieu enregistré · accès bloqué',
+    blocked: 'Lieu enregistré · position bloquée',
     servicesOff: 'Lieu enregistré · GPS désactivé',
     timedOut: 'Lieu enregistré · pas de signal',
   },

@@ -33,6 +33,8 @@ export const posting: typeof english = {
   description: 'Description',
   descriptionExample: 'État, dimensions, pièces manquantes',
   location: 'Lieu',
+  locationVague:
+    'Vos voisins verront la distance jusqu’à ce point, qui peut être loin de l’objet. Préférez votre position exacte ou votre quartier.',
   locationMissing: 'Indiquez où se trouve l’objet.',
   locationFixed: 'Le lieu ne peut plus être modifié après la publication.',
   availabilityExample: 'En semaine après 18\u00a0h',
@@ -50,7 +52,7 @@ export const posting: typeof english = {
   discardDraftTitle: 'Effacer ce brouillon\u00a0?',
   discardDraftDetail: 'Ses photos et son texte seront retirés de cet appareil.',
   discardChangesTitle: 'Effacer vos modifications\u00a0?',
-  discardChangesDetail: 'L’objet restera tel qu’il était.',
+  discardChangesDetail: 'Vos modifications n’ont pas été enregistrées.',
   discard: 'Effacer',
   keepEditing: 'Conserver',
   notEditable: 'Cet objet ne peut pas être modifié.',

@@ -17,7 +17,7 @@ export async function expectCards(page: Page, titles: string[]) {
     page
       .getByTestId('feed')
       .getByRole('button')
-      .filter({ hasText: '·' })
+      .filter({ has: page.locator('img') })
       .evaluateAll(cards =>
         cards
           .map(shown => ({

@@ -5,13 +5,18 @@ import {
 } from '@item-sharing/shared/rules';
 import { Refusal } from '../refusal';
 
+const ONE_LINE: LimitedText[] = ['displayName', 'homeLabel', 'title'];
+
 /** The text as it is stored: trimmed, of an allowed length, and without what a database cannot hold. */
 export function acceptedText(
   kind: LimitedText,
   typed: string,
   field: string = kind,
 ): string {
-  const text = typed
+  const lines = ONE_LINE.includes(kind)
+    ? typed.replace(/[\r\n\u2028\u2029]+/g, ' ')
+    : typed;
+  const text = lines
     .replaceAll('\0', '')
     .replace(/\p{Surrogate}/gu, '\uFFFD')
     .trim();

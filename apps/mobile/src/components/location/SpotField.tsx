@@ -18,6 +18,8 @@ export { useDefaultSpot, type Spot } from './useDefaultSpot';
 interface Props {
   label: string;
   hint?: string;
+  /** Replaces the hint while the point is only a town's centre or a rough fix. */
+  vagueHint?: string;
   error?: string;
   value: Spot | null;
   onChange: (spot: Spot) => void;
@@ -27,6 +29,7 @@ interface Props {
 export function SpotField({
   label,
   hint,
+  vagueHint,
   error,
   value,
   onChange,
@@ -36,6 +39,11 @@ export function SpotField({
   const isFixRough = useLocationState(
     ({ fix }) => fix !== null && isRough(fix),
   );
+
+  const isVague =
+    value?.label === null
+      ? isFixRough
+      : value !== null && value.label !== t('location.home');
 
   const choose = (spot: Spot): void => {
     setIsChanging(false);
@@ -67,7 +75,7 @@ export function SpotField({
           onPlace={({ lat, lng, name }) => choose({ lat, lng, label: name })}
         />
       )}
-      <FieldNote hint={hint} error={error} />
+      <FieldNote hint={(isVague && vagueHint) || hint} error={error} />
     </View>
   );
 }

@@ -8,12 +8,15 @@ import {
 import { useAccount, useLanguage } from '@item-sharing/shared/contexts';
 import { useSaveAccount, useWording } from '@item-sharing/shared/hooks';
 import type { Account } from '@item-sharing/shared/schemas';
+import { LeaveGuard } from '../../components/LeaveGuard';
 import { SpotField, type Spot } from '../../components/location/SpotField';
 import { AvatarField } from './AvatarField';
 
 interface Props {
   submitLabel: string;
   onSaved?: () => void;
+  /** On a screen that the user can leave. */
+  guarded?: boolean;
 }
 
 function homeOf({
@@ -25,7 +28,11 @@ function homeOf({
 }
 
 /** Picture, name and home point, for both the first set-up and Settings. */
-export function ProfileForm({ submitLabel, onSaved }: Props): ReactElement {
+export function ProfileForm({
+  submitLabel,
+  onSaved,
+  guarded,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
   const language = useLanguage();
@@ -33,9 +40,14 @@ export function ProfileForm({ submitLabel, onSaved }: Props): ReactElement {
   const wording = useWording();
   const toasts = useToasts();
   const [displayName, setDisplayName] = useState(account.displayName);
-  const [home, setHome] = useState(homeOf(account));
+  const savedHome = homeOf(account);
+  const [home, setHome] = useState(savedHome);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const nameProblem = wording.lengthProblem('displayName', displayName);
+  const hasChanges =
+    displayName.trim() !== account.displayName ||
+    home?.lat !== savedHome?.lat ||
+    home?.lng !== savedHome?.lng;
 
   const submit = (): void => {
     setWasSubmitted(true);
@@ -79,6 +91,7 @@ export function ProfileForm({ submitLabel, onSaved }: Props): ReactElement {
         busy={saveAccount.isPending}
         onPress={submit}
       />
+      {guarded && <LeaveGuard hasChanges={hasChanges} />}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { SPACE } from '@item-sharing/shared/constants';
 import { useAccount } from '@item-sharing/shared/contexts';
 import { useUnsentMessages } from '@item-sharing/shared/contexts/ChatContext';
 import { useWording, type PagedQuery } from '@item-sharing/shared/hooks';
+import { OPEN_STATES } from '@item-sharing/shared/rules';
 import type { Conversation, Message } from '@item-sharing/shared/schemas';
 import { useChatTimes } from '../../components/chat/useChatTimes';
 import { Bubble } from './Bubble';
@@ -42,15 +43,15 @@ export function Thread({ conversation, query }: Props): ReactElement {
   }, [lastWritten]);
 
   if (rows.length === 0) {
+    const canArrange =
+      !conversation.readOnly && OPEN_STATES.includes(conversation.item.state);
     return (
       <ScrollView contentContainerStyle={styles.empty}>
         {query.data ? (
           <Notice
             icon={faComments}
             title={t('chat.noMessages')}
-            detail={
-              conversation.readOnly ? undefined : t('chat.firstMessageHint')
-            }
+            detail={canArrange ? t('chat.firstMessageHint') : undefined}
           />
         ) : (
           <QueryFallback query={query} />

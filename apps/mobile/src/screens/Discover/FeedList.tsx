@@ -7,6 +7,7 @@ import { ItemRow, ItemTile } from '@item-sharing/shared/components/items';
 import { SIZE, SPACE } from '@item-sharing/shared/constants';
 import type { ItemSummary } from '@item-sharing/shared/schemas';
 import { PagedList } from '../../components/PagedList';
+import { useIsWide } from '../../components/useIsWide';
 import { CategoryChips } from './CategoryChips';
 import { EmptyFeed } from './EmptyFeed';
 import { RefreshOffer } from './RefreshOffer';
@@ -31,6 +32,7 @@ export function FeedList({
   const list = useRef<FlashListRef<ItemSummary>>(null);
   const { query, listedFrom, isReading } = feed;
   const { layout, filters } = browsing;
+  const isWide = useIsWide();
   const isGrid = layout === 'grid';
 
   useScrollToTop(list);
@@ -71,13 +73,14 @@ export function FeedList({
           }}
           ListHeaderComponent={
             <ScrollView
-              horizontal
+              // A mouse cannot swipe sideways.
+              horizontal={!isWide}
               showsHorizontalScrollIndicator={false}
               keyboardShouldPersistTaps="handled"
               style={isGrid && styles.fullWidth}
               contentContainerStyle={styles.chips}
             >
-              <CategoryChips browsing={browsing} />
+              <CategoryChips browsing={browsing} wrap={isWide} />
             </ScrollView>
           }
           empty={

@@ -26,19 +26,20 @@ export function usePublishing(
     label: t('posting.publish'),
     send: async (session, fields, onProgress) => {
       if (!spot) throw new CallFailure('location_required');
-      // Pinned now, so that a retry from the street does not move the item there.
-      await update(() => ({ spot }));
+      const clientId = draft.clientId ?? uuid();
+      // The spot is pinned now, so that a retry from the street does not move the item there.
+      await update(() => ({ clientId, spot }));
       return publishDraft(
         session,
-        { ...fields, clientId: draft.clientId, lat: spot.lat, lng: spot.lng },
+        { ...fields, clientId, lat: spot.lat, lng: spot.lng },
         {
           onProgress,
           onUploaded: (photoId, key) =>
             void update(current => withPhotoKey(current, photoId, key)),
           renewClientId: async () => {
-            const clientId = uuid();
-            await update(() => ({ clientId }));
-            return clientId;
+            const renewed = uuid();
+            await update(() => ({ clientId: renewed }));
+            return renewed;
           },
         },
       );

@@ -19,7 +19,9 @@ export function Identity(): ReactElement {
       <View style={styles.row}>
         <Avatar person={account} size={64} />
         <View style={styles.text}>
-          <Words size="section">{account.displayName}</Words>
+          <Words size="section" style={styles.name}>
+            {account.displayName}
+          </Words>
           {badge ? (
             <GiverBadge person={account} />
           ) : (
@@ -44,5 +46,6 @@ export function Identity(): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
   text: { flex: 1, alignItems: 'flex-start' },
+  name: { maxWidth: '100%' },
   notice: { padding: SPACE.gap, borderWidth: 1, borderRadius: CORNER.card },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChipChoice, Words } from '@item-sharing/shared/components';
-import { FEED_SORTS, POSTED_WITHIN } from '@item-sharing/shared/rules';
+import { FEED_SORTS, LIMITS, POSTED_WITHIN } from '@item-sharing/shared/rules';
 import { CategoryChips } from '../CategoryChips';
 import type { Browsing } from '../useBrowsing';
 import { OriginPicker } from './OriginPicker';
@@ -19,7 +19,10 @@ export function FiltersSheet({ browsing, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const reset = {
     label: t('discover.filters.reset'),
-    onPress: browsing.resetFilters,
+    onPress: () => {
+      browsing.resetFilters();
+      browsing.radius.set(LIMITS.radiusKm.default);
+    },
   };
   return (
     <Sheet title={t('discover.filters.title')} action={reset} onClose={onClose}>

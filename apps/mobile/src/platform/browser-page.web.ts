@@ -4,3 +4,8 @@ export function askBeforeUnload(): () => void {
   window.addEventListener('beforeunload', ask);
   return () => window.removeEventListener('beforeunload', ask);
 }
+
+/** So that whoever signs in next starts on Discover. */
+export function forgetAddress(): void {
+  history.replaceState(null, '', '/app/');
+}

@@ -2,3 +2,8 @@
 export function askBeforeUnload(): (() => void) | undefined {
   return undefined;
 }
+
+/** A phone has no address to forget. */
+export function forgetAddress(): undefined {
+  return undefined;
+}
