@@ -3,7 +3,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { createDataFolder, signingSecretOf } from './data-folder';
 import { openDatabase } from './db/database';
 import {
-  openFeedReaders,
+  openFeed,
   type FeedRepository,
 } from './db/repositories/feed/feed.repository';
 import { prepareViewerLookup } from './db/repositories/viewer.repository';
@@ -30,12 +30,12 @@ const MAX_PAYLOAD_BYTES = 64 * 1024;
 /** The whole server over one data folder, ready to listen. Closing it releases everything. */
 export async function buildServer(
   settings: Settings,
-  openFeed: (databaseFile: string) => FeedRepository = openFeedReaders,
+  feedOver: (databaseFile: string) => FeedRepository = openFeed,
 ): Promise<FastifyInstance> {
   const { dataDir, webDir, addressThrottling } = settings.server;
   const folder = createDataFolder(dataDir);
   const database = openDatabase(folder.databaseFile);
-  const feed = openFeed(folder.databaseFile);
+  const feed = feedOver(folder.databaseFile);
   const places = await openPlaces();
 
   const app = createHttpServer(settings.server);

@@ -65,9 +65,6 @@ interface Items {
   public_lng: number;
   area_label: string;
   created_at: number;
-  x: number;
-  y: number;
-  z: number;
   cell: number;
   search_text: string;
   description: Generated<string>;

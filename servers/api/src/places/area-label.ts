@@ -1,10 +1,6 @@
 import type { Database } from 'better-sqlite3';
 import type { GeoPoint } from '@item-sharing/shared/rules';
-import {
-  chordOf,
-  SQUARED_CHORD_SQL,
-  unitVectorOf,
-} from '../db/repositories/feed/sphere';
+import { chordOf, SQUARED_CHORD_SQL, unitVectorOf } from './sphere';
 
 /** The first reach nearly always holds a place. Past the last one, no place is "near". */
 const REACHES_METRES = [5_000, 200_000];

@@ -2,7 +2,7 @@
 // own, so the server never holds the raw extracts.
 import Database from 'better-sqlite3';
 import { LANGUAGES } from '@item-sharing/shared/rules';
-import { unitVectorOf } from '../db/repositories/feed/sphere';
+import { unitVectorOf } from './sphere';
 import { countryName } from './country-names';
 import {
   readDivisionNames,

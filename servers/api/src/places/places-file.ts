@@ -13,6 +13,7 @@ const BUILDER_SOURCES = [
   BUILDER,
   path.join(HERE, 'gazetteer.ts'),
   path.join(HERE, 'place-words.ts'),
+  path.join(HERE, 'sphere.ts'),
   path.join(REPOSITORY, 'apps/shared/rules/search.ts'),
 ];
 

@@ -6,10 +6,8 @@ import {
   type GeoPoint,
 } from '@item-sharing/shared/rules';
 import type { Item, ItemChanges, NewItem } from '@item-sharing/shared/schemas';
-import {
-  positionColumns,
-  searchTextOf,
-} from '../db/repositories/feed/feed-columns';
+import { cellNumberAt } from '../db/repositories/feed/cells';
+import { searchTextOf } from '../db/repositories/feed/search-text';
 import type { ItemRow } from '../db/repositories/item.repository';
 import type { Viewer } from '../db/repositories/viewer.repository';
 import type { Store } from '../db/store';
@@ -44,9 +42,6 @@ type PlaceColumns = Pick<
   | 'public_lat'
   | 'public_lng'
   | 'area_label'
-  | 'x'
-  | 'y'
-  | 'z'
   | 'cell'
 >;
 
@@ -133,7 +128,7 @@ export class PostingService {
       public_lat: publicPoint.lat,
       public_lng: publicPoint.lng,
       area_label: this.places.areaLabelAt(publicPoint),
-      ...positionColumns(publicPoint),
+      cell: cellNumberAt(publicPoint),
     };
   }
 }

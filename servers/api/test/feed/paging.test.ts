@@ -8,8 +8,6 @@ import {
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { Random } from '../../bench/support/random';
-import { parseCards } from '../../src/db/repositories/feed/cards';
-import { findPage } from '../../src/db/repositories/feed/find-page';
 import { searchOf, Shelf, USERS } from './shelf';
 
 const PLACES = {
@@ -85,7 +83,7 @@ const searchesAround = (centre: Point) =>
 describe('every page equals brute force', () => {
   it.each(Object.entries(PLACES))(
     'around %s and from its antipode',
-    (_name, centre) => {
+    async (_name, centre) => {
       const shelf = new Shelf().add(...itemsAround(centre, 400, new Random(1)));
       shelf.stock.addBlock(1, 5);
       shelf.stock.addBlock(6, 1);
@@ -94,45 +92,62 @@ describe('every page equals brute force', () => {
         `UPDATE items SET state = 'reserved' WHERE key % 11 = 0`,
       );
 
-      fc.assert(
-        fc.property(searchesAround(centre), search => {
-          expect(shelf.pageThrough(search)).toEqual(shelf.expected(search));
+      await fc.assert(
+        fc.asyncProperty(searchesAround(centre), async search => {
+          expect(await shelf.pageThrough(search)).toEqual(
+            shelf.expected(search),
+          );
         }),
         { seed: 1, numRuns: 60 },
       );
     },
   );
 
-  it('when the sample of items is out of date', () => {
-    const shelf = new Shelf().add(
-      ...itemsAround(PLACES.Paris, 200, new Random(2)),
-    );
-    const stale = shelf.index.density();
-    shelf.sqlite.exec(
-      `UPDATE items SET state = 'withdrawn' WHERE key % 16 = 0`,
-    );
-    shelf.add(...itemsAround(PLACES['the 180th meridian'], 30, new Random(3)));
+  it('while items are posted, edited, reserved and freed between searches', async () => {
+    const random = new Random(2);
+    const shelf = new Shelf().add(...itemsAround(PLACES.Paris, 200, random));
+    const changes = fc.record({
+      set: fc.constantFrom(
+        `state = 'reserved'`,
+        `state = 'available'`,
+        `category = 'food'`,
+        `created_at = created_at + 90`,
+      ),
+      every: fc.integer({ min: 2, max: 9 }),
+    });
 
-    expect(shelf.pageThrough({})).toEqual(shelf.expected({}));
-    expect(shelf.index.density()).toBe(stale);
+    await fc.assert(
+      fc.asyncProperty(
+        changes,
+        searchesAround(PLACES.Paris),
+        async ({ set, every }, search) => {
+          shelf.sqlite.exec(`UPDATE items SET ${set} WHERE key % ${every} = 0`);
+          shelf.add(...itemsAround(PLACES.Paris, 3, random));
+          expect(await shelf.pageThrough(search)).toEqual(
+            shelf.expected(search),
+          );
+        },
+      ),
+      { seed: 1, numRuns: 100 },
+    );
   });
 });
 
 describe.each(FEED_SORTS)('paging by %s', sort => {
-  it('passes once through hundreds of items at one point and instant', () => {
+  it('passes once through hundreds of items at one point and instant', async () => {
     const shelf = new Shelf().add(...Array(300).fill(PLACES.Paris));
-    const ids = shelf.pageThrough({ sort, limit: 7 });
+    const ids = await shelf.pageThrough({ sort, limit: 7 });
     expect(new Set(ids).size).toBe(300);
     expect(ids).toEqual(shelf.expected({ sort }));
   });
 
-  it('neither repeats nor skips an item while others are posted', () => {
+  it('neither repeats nor skips an item while others are posted', async () => {
     const random = new Random(4);
     const search = { origin: PLACES.Paris, sort, limit: 20 };
     const shelf = new Shelf().add(...itemsAround(PLACES.Paris, 150, random));
     const before = shelf.expected(search);
 
-    const seen = shelf.pageThrough(search, () =>
+    const seen = await shelf.pageThrough(search, () =>
       shelf.add(...itemsAround(PLACES.Paris, 4, random)),
     );
 
@@ -140,7 +155,7 @@ describe.each(FEED_SORTS)('paging by %s', sort => {
     expect(seen.filter(id => before.includes(id))).toEqual(before);
   });
 
-  it('includes an item exactly at the limit, and none a hair beyond it', () => {
+  it('includes an item exactly at the limit, and none a hair beyond it', async () => {
     const origin = PLACES.Paris;
     const ring = Array.from({ length: 200 }, (_, index) =>
       pointAt(origin, 2_000, index * 1.8),
@@ -151,14 +166,14 @@ describe.each(FEED_SORTS)('paging by %s', sort => {
       .sort((a, b) => a - b);
     const reachMetres = distances[100]!;
 
-    const found = shelf.pageThrough({ origin, reachMetres, sort });
+    const found = await shelf.pageThrough({ origin, reachMetres, sort });
 
     expect(found).toHaveLength(distances.lastIndexOf(reachMetres) + 1);
     expect(found.length).toBeLessThan(ring.length);
   });
 });
 
-it('carries coordinates through the cards to the last digit', () => {
+it('carries coordinates through the cards to the last digit', async () => {
   const degrees = fc
     .double({ min: -90, max: 90, noNaN: true })
     .map(value => value + 0);
@@ -172,10 +187,9 @@ it('carries coordinates through the cards to the last digit', () => {
       pointAt(PLACES.Paris, random.between(0, 2e7), random.between(0, 360)),
     ),
   ];
-  const { index } = new Shelf().add(...points);
-  const { cardsJson } = findPage(
-    index,
+  const { finder } = new Shelf().add(...points);
+  const { items } = await finder.find(
     searchOf({ sort: 'newest', limit: points.length }),
   );
-  expect(parseCards(cardsJson).map(publicPointOf).reverse()).toEqual(points);
+  expect(items.map(publicPointOf).reverse()).toEqual(points);
 });

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import {
-  candidatesSql,
   CARDS_SQL,
-  CELL_SAMPLE_SQL,
+  CHANGES_SQL,
+  LISTINGS_SQL,
+  withWordsSql,
 } from '../../src/db/repositories/feed/feed-sql';
 import { Shelf } from './shelf';
 
@@ -17,47 +18,19 @@ function planOf(sql: string) {
 
 describe("the feed's query plans", () => {
   it.each([
-    ['cells', [], [], 'COVERING INDEX feed_by_cell (cell>? AND cell<?)'],
-    [
-      'categoryCells',
-      ['toys'],
-      [],
-      'COVERING INDEX feed_by_category (category=? AND cell>? AND cell<?)',
-    ],
-    [
-      'textCells',
-      ['toys'],
-      ['tv'],
-      'COVERING INDEX feed_with_text (cell>? AND cell<?)',
-    ],
-    [
-      'newest',
-      ['toys'],
-      [],
-      'COVERING INDEX feed_by_time (created_at>? AND created_at<?)',
-    ],
-    [
-      'newest',
-      [],
-      ['tv'],
-      'INDEX feed_by_time (created_at>? AND created_at<?)',
-    ],
-    ['keys', ['toys'], ['tv'], 'INTEGER PRIMARY KEY (rowid=?)'],
-  ] as const)(
-    'reach items by %s with %j %j, with no scan and no sort',
-    (source, categories, words, access) => {
-      const plan = planOf(
-        candidatesSql(source, {
-          categories: [...categories],
-          words: [...words],
-        }),
-      );
-      expect(plan).toContain(`SEARCH items USING ${access}`);
-      expect(plan).not.toMatch(
-        /SCAN (items|blocks)|TEMP B-TREE|CORRELATED|AUTOMATIC/,
-      );
-    },
-  );
+    ['ranges', 'COVERING INDEX feed_texts (cell>? AND cell<?)'],
+    ['keys', 'INTEGER PRIMARY KEY (rowid=?)'],
+  ] as const)('reach texts by %s, with no scan', (source, access) => {
+    const plan = planOf(withWordsSql(source, ['tv', 'table']));
+    expect(plan).toContain(`SEARCH items USING ${access}`);
+    expect(plan).not.toMatch(/SCAN items|TEMP B-TREE|AUTOMATIC/);
+  });
+
+  it('read only the changes that are new', () => {
+    expect(planOf(CHANGES_SQL)).toMatch(
+      /^SEARCH feed_changes USING INTEGER PRIMARY KEY.*SEARCH items USING INTEGER PRIMARY KEY/s,
+    );
+  });
 
   it('read a card and its giver by key, in one statement for the page', () => {
     expect(planOf(CARDS_SQL)).toMatch(
@@ -65,9 +38,9 @@ describe("the feed's query plans", () => {
     );
   });
 
-  it('draw the sample from an index alone', () => {
-    expect(planOf(CELL_SAMPLE_SQL)).toBe(
-      'SCAN items USING COVERING INDEX feed_by_cell',
+  it('load the listings from an index alone', () => {
+    expect(planOf(LISTINGS_SQL)).toBe(
+      'SCAN items USING COVERING INDEX feed_cards',
     );
   });
 });

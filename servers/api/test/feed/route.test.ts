@@ -109,6 +109,15 @@ describe('GET /items', () => {
     ).toBeGreaterThan(199);
   });
 
+  it('gives the same page to many requests at once, which share threads', async () => {
+    const path = `/items?${HERE}`;
+    const alone = await dataOf(seeker.get(path));
+    const together = await Promise.all(
+      Array.from({ length: 30 }, () => dataOf(seeker.get(path))),
+    );
+    expect(together).toEqual(Array(30).fill(alone));
+  });
+
   it('hides each side of a block from the other', async () => {
     const blocker = await server.signUp();
     const vase = await blocker.postItem({ title: 'Vase' });

@@ -4,10 +4,8 @@ import { BruteForce } from '../../bench/support/brute-force';
 import { Stock, type StockItem } from '../../bench/support/stock';
 import { applyMigrations } from '../../src/db/migrate';
 import { MIGRATIONS } from '../../src/db/migrations';
-import { parseCards } from '../../src/db/repositories/feed/cards';
-import { FeedIndex } from '../../src/db/repositories/feed/feed-index';
+import { FeedFinder } from '../../src/db/repositories/feed/feed-finder';
 import type { FeedSearch } from '../../src/db/repositories/feed/feed-search';
-import { findPage } from '../../src/db/repositories/feed/find-page';
 
 export const USERS = 8;
 
@@ -28,11 +26,23 @@ export const searchOf = (changes: Partial<FeedSearch>): FeedSearch => ({
 export class Shelf {
   readonly sqlite = new Sqlite(':memory:');
   readonly stock: Stock;
-  readonly index = new FeedIndex(this.sqlite);
+  readonly finder: FeedFinder;
+  /** Every statement handed to a thread. */
+  readonly reads: string[] = [];
 
   constructor() {
     applyMigrations(this.sqlite, MIGRATIONS);
     this.stock = new Stock(this.sqlite);
+    const reader = {
+      read: async (sql: string, ...values: unknown[]) => {
+        this.reads.push(sql);
+        return this.sqlite
+          .prepare(sql)
+          .pluck()
+          .all(...values) as never[];
+      },
+    };
+    this.finder = new FeedFinder(this.sqlite, { texts: reader, cards: reader });
     for (let user = 1; user <= USERS; user++)
       this.stock.addUser(`user-${user}`);
   }
@@ -60,12 +70,11 @@ export class Shelf {
   }
 
   /** The ids on every page, in order. */
-  pageThrough(changes: Partial<FeedSearch>, betweenPages = () => {}) {
+  async pageThrough(changes: Partial<FeedSearch>, betweenPages = () => {}) {
     const search = searchOf(changes);
     const ids: string[] = [];
     do {
-      const { cardsJson, next } = findPage(this.index, search);
-      const items = parseCards(cardsJson);
+      const { items, next } = await this.finder.find(search);
       if (next && items.length !== search.limit)
         throw new Error('A short page is not the last');
       if (search.after && items.length === 0)

@@ -1,10 +1,11 @@
 import { searchWords } from '@item-sharing/shared/rules';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { Shelf } from './shelf';
+import { WITH_TRIGRAMS_SQL } from '../../src/db/repositories/feed/feed-sql';
+import { searchOf, Shelf } from './shelf';
 
-const found = (shelf: Shelf, typed: string) =>
-  shelf.pageThrough({ words: searchWords(typed) }).sort();
+const found = async (shelf: Shelf, typed: string) =>
+  (await shelf.pageThrough({ words: searchWords(typed) })).sort();
 
 describe('searching for words', () => {
   const shelf = new Shelf().add(
@@ -35,27 +36,26 @@ describe('searching for words', () => {
     ['fraisa', []],
     ['tv OR pull', []],
     ['gui*', []],
-  ])('%s finds %j', (typed, ids) => {
-    expect(found(shelf, typed)).toEqual(ids);
+  ])('%s finds %j', async (typed, ids) => {
+    expect(await found(shelf, typed)).toEqual(ids);
   });
 
-  it('follows an edit, a reservation and its end', () => {
+  it('follows an edit, a reservation and its end', async () => {
     const edited = new Shelf().add({ id: 'item', title: 'Vélo' });
     edited.sqlite.exec(`UPDATE items SET search_text = 'trottinette'`);
-    expect([found(edited, 'velo'), found(edited, 'trott')]).toEqual([
-      [],
-      ['item'],
-    ]);
+    expect([await found(edited, 'velo'), await found(edited, 'trott')]).toEqual(
+      [[], ['item']],
+    );
     edited.sqlite.exec(`UPDATE items SET state = 'reserved'`);
-    expect(edited.index.keysThatMayMatch(['trott'], 10)).toEqual([]);
+    expect(await found(edited, 'trott')).toEqual([]);
     edited.sqlite.exec(`UPDATE items SET state = 'available'`);
-    expect([found(edited, 'trott'), found(edited, 'te')]).toEqual([
+    expect([await found(edited, 'trott'), await found(edited, 'te')]).toEqual([
       ['item'],
       ['item'],
     ]);
   });
 
-  it('keeps a sound index through many changes, and no trace of erased text', () => {
+  it('keeps a sound index through many changes, and no trace of erased text', async () => {
     const items = Array.from({ length: 3_000 }, (_, n) => ({
       title: `Table ${n} kkk${n % 50}`,
     }));
@@ -65,7 +65,9 @@ describe('searching for words', () => {
       UPDATE items SET state = 'available' WHERE key % 6 = 0;
       INSERT INTO item_trigrams (item_trigrams) VALUES ('integrity-check')`);
     for (const words of [['kkk17'], ['299'], ['9']]) {
-      expect(busy.pageThrough({ words })).toEqual(busy.expected({ words }));
+      expect(await busy.pageThrough({ words })).toEqual(
+        busy.expected({ words }),
+      );
     }
 
     const traces = busy.sqlite
@@ -78,7 +80,29 @@ describe('searching for words', () => {
     expect(traces.get()).toBe(0);
   });
 
-  it('agrees with brute force on any text', () => {
+  it('finds a word that is common elsewhere and rare nearby, and a rare one by its trigrams', async () => {
+    const along = (count: number, from: number, title: string) =>
+      Array.from({ length: count }, (_, n) => ({ title, lat: from + n / 1e4 }));
+    const large = new Shelf().add(
+      ...along(3, 0.1, 'Banjo'),
+      ...along(5_000, 0, 'Mesa'),
+      ...along(9_000, 9, 'Table'),
+    );
+
+    for (const [word, isProbed] of [
+      ['table', false],
+      ['banjo', true],
+    ] as const) {
+      const search = { words: [word], limit: 100 };
+      const { items } = await large.finder.find(searchOf(search));
+      expect(items.map(({ id }) => id)).toEqual(
+        large.expected(search).slice(0, 100),
+      );
+      expect(large.reads.includes(WITH_TRIGRAMS_SQL)).toBe(isProbed);
+    }
+  });
+
+  it('agrees with brute force on any text', async () => {
     const unit = fc.constantFrom(...'aAéeœß中🎸"\'%_*-:^( \n\u200b');
     const titles = fc.array(fc.string({ unit, maxLength: 30 }), {
       minLength: 20,
@@ -88,11 +112,11 @@ describe('searching for words', () => {
       minLength: 20,
       maxLength: 20,
     });
-    fc.assert(
-      fc.property(titles, queries, (texts, typed) => {
+    await fc.assert(
+      fc.asyncProperty(titles, queries, async (texts, typed) => {
         const stocked = new Shelf().add(...texts.map(title => ({ title })));
         for (const words of typed.map(searchWords)) {
-          expect(stocked.pageThrough({ words })).toEqual(
+          expect(await stocked.pageThrough({ words })).toEqual(
             stocked.expected({ words }),
           );
         }

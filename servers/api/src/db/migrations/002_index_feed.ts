@@ -1,6 +1,3 @@
-/** All that the feed filters and ranks by, so that a search by place or time reads no item's row. */
-const FEED_COLUMNS = 'x, y, z, public_lat, public_lng, owner_key';
-
 /** Two spaces make every character the start of a trigram, so short words are indexed too. */
 const padded = (text: string): string => `${text} || '  '`;
 
@@ -8,19 +5,24 @@ const INDEX_NEW_TEXT = /* sql */ `
   INSERT INTO item_trigrams (rowid, text)
     SELECT new.key, ${padded('new.search_text')} WHERE new.state = 'available';`;
 
+const NOTE_CHANGE = /* sql */ `
+  DELETE FROM feed_changes WHERE item_key = new.key;
+  INSERT INTO feed_changes (item_key) VALUES (new.key);`;
+
 export const indexFeed = /* sql */ `
-CREATE INDEX feed_by_cell ON items (cell, created_at, category, ${FEED_COLUMNS})
-  WHERE state = 'available';
-CREATE INDEX feed_by_category ON items (category, cell, created_at, ${FEED_COLUMNS})
-  WHERE state = 'available';
-CREATE INDEX feed_with_text ON items (cell, created_at, category, ${FEED_COLUMNS}, search_text)
-  WHERE state = 'available';
-CREATE INDEX feed_by_time ON items (created_at, key, cell, category, ${FEED_COLUMNS})
-  WHERE state = 'available';
 -- Neighbours' cards share a few pages here, where the table would need a page for each.
 CREATE INDEX feed_cards ON items (
   cell, key, id, title, category, first_photo_key, public_lat, public_lng, area_label, created_at, owner_key
 ) WHERE state = 'available';
+CREATE INDEX feed_texts ON items (cell, key, search_text) WHERE state = 'available';
+
+-- Each item's latest change, by which the feed keeps its copy in memory up to date.
+CREATE TABLE feed_changes (
+  revision INTEGER PRIMARY KEY AUTOINCREMENT,
+  item_key INTEGER NOT NULL UNIQUE
+) STRICT;
+CREATE TRIGGER feed_item_inserted AFTER INSERT ON items BEGIN ${NOTE_CHANGE} END;
+CREATE TRIGGER feed_item_updated AFTER UPDATE ON items BEGIN ${NOTE_CHANGE} END;
 
 CREATE VIRTUAL TABLE item_trigrams USING fts5(
   text, content='', columnsize=0, detail=none, tokenize='trigram case_sensitive 1'
@@ -37,6 +39,8 @@ CREATE TRIGGER items_inserted AFTER INSERT ON items BEGIN ${INDEX_NEW_TEXT} END;
 CREATE TRIGGER items_updated AFTER UPDATE OF state, search_text ON items BEGIN
   INSERT INTO item_trigrams (item_trigrams, rowid, text)
     SELECT 'delete', old.key, ${padded('old.search_text')} WHERE old.state = 'available';
+  -- Without this, secure-delete also erases the trigrams that the next statement puts back.
+  INSERT INTO item_trigrams (item_trigrams) VALUES ('flush');
   ${INDEX_NEW_TEXT}
 END;
 `;

@@ -1,5 +1,5 @@
 import type { Queries } from '../database';
-import { positionColumns } from './feed/feed-columns';
+import { cellNumberAt } from './feed/cells';
 
 const NOWHERE = { lat: 0, lng: 0 };
 
@@ -42,7 +42,7 @@ export class ErasureRepository {
         offset_bearing: null,
         public_lat: NOWHERE.lat,
         public_lng: NOWHERE.lng,
-        ...positionColumns(NOWHERE),
+        cell: cellNumberAt(NOWHERE),
         area_label: '',
       })
       .where('owner_key', '=', userKey)

@@ -1,45 +1,25 @@
-import { join } from 'node:path';
-import { Piscina } from 'piscina';
-import { parseCards } from './cards';
+import Sqlite from 'better-sqlite3';
+import { FeedFinder } from './feed-finder';
 import type { FeedPage, FeedSearch } from './feed-search';
-import type { FoundPage } from './find-page';
+import { ReaderThreads } from './reader-threads';
 
 export interface FeedRepository {
   find(search: FeedSearch): Promise<FeedPage>;
   close(): Promise<void>;
 }
 
-const THREADS_PER_POOL = 2;
-
-function openPool(databaseFile: string): Piscina<FeedSearch, FoundPage> {
-  return new Piscina({
-    filename: join(import.meta.dirname, 'reader-thread.cjs'),
-    workerData: { databaseFile },
-    // The thread loads TypeScript by itself.
-    execArgv: [],
-    minThreads: 0,
-    maxThreads: THREADS_PER_POOL,
-    idleTimeout: Infinity,
-    recordTiming: false,
-    // The default would cost each thread some 25 MB more.
-    resourceLimits: { maxYoungGenerationSizeMb: 6 },
-  });
-}
-
-/**
- * Searches on reader threads, which start when first needed. Only a search for words can be slow,
- * so those have threads of their own and hold up neither chat nor browsing.
- */
-export function openFeedReaders(databaseFile: string): FeedRepository {
-  const browsing = openPool(databaseFile);
-  const searching = openPool(databaseFile);
+export function openFeed(databaseFile: string): FeedRepository {
+  // A connection of its own never sees a write that may still be rolled back.
+  const sqlite = new Sqlite(databaseFile, { readonly: true });
+  // Only reading texts can be slow, so that has its own threads and holds up no browsing.
+  const texts = new ReaderThreads(databaseFile);
+  const cards = new ReaderThreads(databaseFile);
+  const finder = new FeedFinder(sqlite, { texts, cards });
   return {
-    async find(search) {
-      const pool = search.words.length > 0 ? searching : browsing;
-      const { cardsJson, next } = await pool.run(search);
-      return { items: parseCards(cardsJson), next };
+    find: search => finder.find(search),
+    async close() {
+      await Promise.all([texts.close(), cards.close()]);
+      sqlite.close();
     },
-    close: async () =>
-      void (await Promise.all([browsing.close(), searching.close()])),
   };
 }

@@ -1,8 +1,13 @@
-// A thread does not inherit the TypeScript loader on Node 20. Its CommonJS form needs no further
-// thread, as the ES module form would.
-const { require: requireTypeScript } = require('tsx/cjs/api');
+// Plain JavaScript, since a thread does not inherit the TypeScript loader on Node 20.
+const Sqlite = require('better-sqlite3');
 const { workerData } = require('piscina');
 
-const { openFeedReader } = requireTypeScript('./feed-reader.ts', __filename);
+const sqlite = new Sqlite(workerData.databaseFile, { readonly: true });
+// The system's file cache serves all threads, and a larger one here measures no faster.
+sqlite.pragma('cache_size = -6000');
+const statements = new Map();
 
-module.exports = openFeedReader(workerData.databaseFile).find;
+module.exports = ({ sql, values }) => {
+  if (!statements.has(sql)) statements.set(sql, sqlite.prepare(sql).pluck());
+  return statements.get(sql).all(...values);
+};

@@ -1,87 +1,93 @@
 import { distanceMetres } from '@item-sharing/shared/rules';
+import TinyQueue from 'tinyqueue';
+import type { Branch } from './branch';
 import type { FeedSearch, Position } from './feed-search';
-import { chordOf } from './sphere';
+import { bitOf, type Listings } from './listings';
 
-/** An item that passed the database's filters. */
-export type Candidate = [
-  key: number,
-  cell: number,
-  ownerKey: number,
-  lat: number,
-  lng: number,
-  createdAt: number,
-];
+const ANY_CATEGORY = ~0;
 
-export interface Entry extends Position {
-  cell: number;
-}
-
-/** Every item that can still make the page lies within these. */
-export interface Bounds {
-  minChord: number;
-  maxChord: number;
-  earliest: number;
-  latest: number;
-}
-
-/** Six micrometres on the ground: far more than a chord and the haversine differ by rounding. */
-const CHORD_SLACK = 1e-12;
-
-const compare = (a: Position, b: Position): number =>
+const inFeedOrder = (a: Position, b: Position): number =>
   a.rank - b.rank || b.key - a.key;
 
 /**
- * The best candidates so far. The database sifts by chord, with some slack, and the last word on
- * order and reach is said here by `distanceMetres`, the function that the device shows.
+ * The best items offered so far. Order and reach are decided by `distanceMetres` itself, the
+ * function that the device shows, so the poles and 180° are no special case.
  */
 export class Shortlist {
   /** One more than a page, which tells whether another page follows. */
   readonly capacity: number;
-  readonly best: Entry[] = [];
+  /** Nothing that ranks after this can still make the list. */
+  lastRank = Infinity;
+  private readonly worstFirst = new TinyQueue<Position>([], (a, b) =>
+    inFeedOrder(b, a),
+  );
+  private readonly wantedBits: number;
+  private readonly byDistance: boolean;
 
   constructor(
+    private readonly listings: Listings,
     private readonly search: FeedSearch,
     private readonly blockedOwners: Set<number>,
   ) {
     this.capacity = search.limit + 1;
+    this.wantedBits =
+      search.categories.reduce((bits, category) => bits | bitOf(category), 0) ||
+      ANY_CATEGORY;
+    this.byDistance = search.sort === 'distance';
   }
 
-  get isFull(): boolean {
-    return this.best.length === this.capacity;
+  /** The best rank that an item of this branch could have: Infinity if none suits the search. */
+  bestRankIn({
+    cell,
+    radiusMetres,
+    count,
+    categoryBits,
+    newest,
+  }: Branch): number {
+    const { origin, reachMetres, postedSince, after } = this.search;
+    if (
+      count === 0 ||
+      !(categoryBits & this.wantedBits) ||
+      newest < postedSince
+    )
+      return Infinity;
+    const toCentre = distanceMetres(origin, cell);
+    if (toCentre - radiusMetres > reachMetres) return Infinity;
+    if (!this.byDistance) return -newest;
+    const isOnEarlierPages = after && toCentre + radiusMetres < after.rank;
+    return isOnEarlierPages ? Infinity : toCentre - radiusMetres;
   }
 
-  get bounds(): Bounds {
-    const { sort, after, reachMetres, postedSince } = this.search;
-    const last = this.best[this.capacity - 1];
-    const byDistance = sort === 'distance';
-    return {
-      minChord:
-        byDistance && after
-          ? Math.max(0, chordOf(after.rank) - CHORD_SLACK)
-          : 0,
-      maxChord:
-        chordOf(byDistance && last ? last.rank : reachMetres) + CHORD_SLACK,
-      earliest: !byDistance && last ? -last.rank : postedSince,
-      latest: !byDistance && after ? -after.rank : Number.MAX_SAFE_INTEGER,
-    };
+  /** Takes an available item, once. The cheapest tests come first. */
+  offer(key: number): void {
+    const { listings, search, worstFirst, wantedBits } = this;
+    if (
+      wantedBits !== ANY_CATEGORY &&
+      !(listings.categoryBitOf(key) & wantedBits)
+    )
+      return;
+    const createdAt = listings.createdAtOf(key);
+    if (createdAt < search.postedSince) return;
+    const rank = this.byDistance ? this.metresTo(key) : -createdAt;
+    if (rank > this.lastRank) return;
+
+    const position = { rank, key };
+    if (search.after && inFeedOrder(position, search.after) <= 0) return;
+    if ((this.byDistance ? rank : this.metresTo(key)) > search.reachMetres)
+      return;
+    if (this.blockedOwners.has(listings.ownerOf(key))) return;
+
+    worstFirst.push(position);
+    if (worstFirst.length > this.capacity) worstFirst.pop();
+    if (worstFirst.length === this.capacity)
+      this.lastRank = (worstFirst.peek() as Position).rank;
   }
 
-  /** A candidate may be offered twice. */
-  offer([key, cell, ownerKey, lat, lng, createdAt]: Candidate): void {
-    if (this.blockedOwners.has(ownerKey)) return;
-    const { origin, reachMetres, sort, after } = this.search;
-    const metres = distanceMetres(origin, { lat, lng });
-    const entry = {
-      rank: sort === 'distance' ? metres : -createdAt,
-      key,
-      cell,
-    };
-    if (metres > reachMetres || (after && compare(entry, after) <= 0)) return;
+  inOrder(): Position[] {
+    return [...this.worstFirst.data].sort(inFeedOrder);
+  }
 
-    const index =
-      this.best.findLastIndex(kept => compare(kept, entry) <= 0) + 1;
-    if (index === this.capacity || this.best[index - 1]?.key === key) return;
-    this.best.splice(index, 0, entry);
-    if (this.best.length > this.capacity) this.best.pop();
+  private metresTo(key: number): number {
+    return distanceMetres(this.search.origin, this.listings.pointOf(key));
   }
 }

@@ -5,7 +5,7 @@ function trigramsOf(text: string): string[] {
     .map((last, at) => `${letters[at]}${letters[at + 1]}${last}`);
 }
 
-/** Roughly how common words are, from the newest items. Like `Density`, it only chooses how to search. */
+/** Roughly how common words are, from the newest items. It only chooses how to search, so a stale one costs time alone. */
 export class TextSample {
   private readonly trigramCounts = new Map<string, number>();
 
