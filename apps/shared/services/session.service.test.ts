@@ -80,7 +80,7 @@ it('ends on a refused refresh, keeping the draft for the same account only', asy
   expect(
     await (await Session.begin(host, user.session)).store.getItem('draft'),
   ).toBe('A chair');
-  await signedIn(device);
+  await (await signedIn(device)).session.forgetRecoveryCode();
   expect([...device.entries.keys()]).toEqual(['session']);
 });
 
