@@ -50,9 +50,9 @@ export function recordPastGifts(
   const database = openDatabase(server);
   const insert = database.prepare(`
     INSERT INTO items (id, client_id, owner_key, state, title, category, gift_number, given_at,
-      created_at, updated_at, public_lat, public_lng, area_label, x, y, z, cell, search_text)
+      created_at, updated_at, public_lat, public_lng, area_label, cell, search_text)
     SELECT id || :number, :number, key, 'given', 'Past gift', :category, :number, :time,
-      :time, :time, 0, 0, '', 1, 0, 0, 0, ''
+      :time, :time, 0, 0, '', 0, ''
     FROM users WHERE id = :giver`);
   database
     .transaction(() => {
