@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../constants';
 import { Chip } from './Chip';
+import { FieldNote } from './FieldNote';
 import type { IconDefinition } from './Icon';
 import { Words } from './Words';
 
@@ -42,11 +43,7 @@ export function ChipChoice<Value extends string>({
           />
         ))}
       </View>
-      {error && (
-        <Words size="small" tone="error" role="alert">
-          {error}
-        </Words>
-      )}
+      <FieldNote error={error} />
     </View>
   );
 }

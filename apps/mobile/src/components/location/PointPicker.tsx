@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import {
   ActionButton,
+  FieldNote,
   Icon,
   TextField,
-  Words,
   type TextFieldProps,
 } from '@item-sharing/shared/components';
 import { SPACE } from '@item-sharing/shared/constants';
@@ -93,9 +93,7 @@ function ProblemNote({ problem }: { problem: LocationProblem }): ReactElement {
     problem === 'blocked' && !openSettings ? 'blockedInBrowser' : problem;
   return (
     <View>
-      <Words role="alert" size="small" tone="error">
-        {t(`location.problems.${key}`)}
-      </Words>
+      <FieldNote error={t(`location.problems.${key}`)} />
       {openSettings && (problem === 'blocked' || problem === 'servicesOff') && (
         <ActionButton
           kind="plain"

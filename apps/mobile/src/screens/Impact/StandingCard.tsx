@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   ActionButton,
+  FieldNote,
   FrostedCard,
   Words,
 } from '@item-sharing/shared/components';
@@ -63,11 +64,7 @@ function ShareButton(achievement: Achievement): ReactElement {
         busy={isBusy}
         onPress={start}
       />
-      {error && (
-        <Words size="small" tone="error" role="alert">
-          {error}
-        </Words>
-      )}
+      <FieldNote error={error} />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Words } from '@item-sharing/shared/components';
+import { FieldNote, IconButton, Words } from '@item-sharing/shared/components';
 import { useDistanceWording } from '@item-sharing/shared/components/distance';
 import { useWording } from '@item-sharing/shared/hooks';
 import { LIMITS } from '@item-sharing/shared/rules';
@@ -49,15 +49,13 @@ export function RadiusField({ radius }: { radius: Radius }): ReactElement {
           onPress={() => set(km + 1)}
         />
       </View>
-      <Words size="small" tone="muted">
-        {t('discover.filters.radiusHint')}
-      </Words>
+      <FieldNote hint={t('discover.filters.radiusHint')} />
       {radius.saveError && (
-        <Words size="small" tone="error" role="alert">
-          {t('discover.filters.radiusUnsaved', {
+        <FieldNote
+          error={t('discover.filters.radiusUnsaved', {
             reason: failure(radius.saveError),
           })}
-        </Words>
+        />
       )}
     </View>
   );
