@@ -6,6 +6,7 @@ import {
   render,
   screen,
   userEvent,
+  waitFor,
 } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { findBestLanguageTag } from 'react-native-localize';
@@ -85,11 +86,13 @@ async function neighbour(displayName: string) {
 }
 
 const press = async (name: string | RegExp) =>
-  userEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
+  userEvent.press(
+    (await screen.findAllByRole('button', { name, disabled: false })).at(-1)!,
+  );
 const openTab = async (name: RegExp) =>
   userEvent.press(await screen.findByLabelText(name));
-const shows = async (text: string | RegExp) =>
-  expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+const shows = (text: string | RegExp) =>
+  waitFor(() => expect(screen.getAllByText(text)[0]).toBeOnTheScreen());
 
 function restart() {
   screen.unmount();
