@@ -14,7 +14,7 @@ import {
   expectCards,
   southOfItem,
 } from './support/discover';
-import { button, openTab } from './support/controls';
+import { button, holdSocket, openTab } from './support/controls';
 
 test('acceptance check 4: radius and sections', async ({ api, openWindow }) => {
   await api.postItem(await api.createAccount('Marie'), {
@@ -281,7 +281,10 @@ test('a failed list offers a retry', async ({ api, openWindow }) => {
     await api.createAccount('Sam', { home: PARIS }),
     {
       prepare: window =>
-        window.route('**/items?*', route => route.fulfill({ status: 500 })),
+        Promise.all([
+          holdSocket(window),
+          window.route('**/items?*', route => route.fulfill({ status: 500 })),
+        ]),
     },
   );
   await expect(

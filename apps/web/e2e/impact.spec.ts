@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { expect, expectAccessible, test } from './support';
 import { figure, giverAndSeeker, recordPastGifts } from './support/gifts';
-import { button } from './support/controls';
+import { button, holdSocket } from './support/controls';
 
 const past = (
   count: number,
@@ -132,7 +132,11 @@ test('with no cache and no answer, Impact offers to try again', async ({
   const { giver } = await giverAndSeeker(api);
   const page = await openWindow(giver, {
     path: 'impact',
-    prepare: window => window.route('**/me/impact', route => route.abort()),
+    prepare: window =>
+      Promise.all([
+        holdSocket(window),
+        window.route('**/me/impact', route => route.abort()),
+      ]),
   });
   await expect(button(page, 'Try again')).toBeVisible();
   await page.unroute('**/me/impact');

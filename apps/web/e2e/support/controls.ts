@@ -25,3 +25,7 @@ export async function say(page: Page, text: string) {
   await field(page, 'Message').fill(text);
   await field(page, 'Message').press('Enter');
 }
+
+/** Connecting refetches what has failed, which would race a test's own tap on "Try again". */
+export const holdSocket = (page: Page) =>
+  page.routeWebSocket(/socket\.io/, () => undefined);
